@@ -4,3 +4,6 @@ export interface LuminanceImage {
   height: number;
   pixels: Uint8Array;
 }
+
+/** The longest side of the frames that the detectors are tuned for. */
+export const ANALYSIS_LONG_SIDE_PX = 640;
