@@ -1,0 +1,60 @@
+/**
+ * Space-separated ISO 3166-1 alpha-2 codes by the emergency number that
+ * reaches the police. A country whose sources disagree is omitted; see
+ * docs/place-lookup.md.
+ */
+const COUNTRY_CODES_BY_POLICE_NUMBER: [string, string][] = [
+  ['000', 'AU CC CX'],
+  ['15', 'PK'],
+  ['17', 'BF DJ DZ FR GF GP KM MC MF ML MQ NC NE PF PM RE SN TD WF'],
+  ['19', 'MA'],
+  ['100', 'GR IL NP PS'],
+  ['101', 'BE'],
+  ['102', 'AM AZ BY KG KZ MN RU TJ UA'],
+  ['104', 'IQ'],
+  ['105', 'PE'],
+  ['106', 'CU'],
+  ['110', 'AD BO CN DE GT ID IR JP NR TW'],
+  ['111', 'NZ'],
+  ['112', 'AX BG BI CY DK EE ES FI FO GE GI GL HU IE IN IS IT KR KW LB LT'],
+  ['112', 'LV MD MT NL NO PL PT RO RS RW SE SJ SY TL TR TZ VA YT'],
+  ['113', 'AO BT LU SI SM VN'],
+  ['114', 'HT'],
+  ['115', 'SR'],
+  ['117', 'BJ CF CG CH CM GM GW KH LI MG TG'],
+  ['118', 'NI'],
+  ['119', 'AF JM LK MV MZ'],
+  ['122', 'BA EG ME'],
+  ['123', 'CO'],
+  ['129', 'AL'],
+  ['132', 'CV'],
+  ['133', 'AT CL'],
+  ['158', 'CZ SK'],
+  ['170', 'CI'],
+  ['190', 'BR'],
+  ['191', 'GH TH'],
+  ['192', 'HR KI MK XK'],
+  ['197', 'TN'],
+  ['199', 'MM NG YE'],
+  ['211', 'BB'],
+  ['888', 'SO'],
+  ['911', 'AG AI AR AS AW BM BQ BZ CA CR CW DO EC FM GD GU GY JO KN KY LR'],
+  ['911', 'MH MP MX PA PH PR PW PY SV TC TV US UY VC VE VG VI'],
+  ['917', 'FJ'],
+  ['919', 'BS'],
+  ['922', 'TO'],
+  ['991', 'ET ZM'],
+  ['993', 'BN'],
+  ['995', 'WS ZW'],
+  ['997', 'MW'],
+  ['999', 'AE BD BH BW CK DM FK GB GG HK IM JE KE LC MO MS MU MY NU QA SA'],
+  ['999', 'SB SC SD SG SH SZ TT UG'],
+  ['9999', 'OM'],
+  ['10111', 'NA ZA'],
+];
+
+export const policeNumbers: ReadonlyMap<string, string> = new Map(
+  COUNTRY_CODES_BY_POLICE_NUMBER.flatMap(([policeNumber, countryCodes]) =>
+    countryCodes.split(' ').map(countryCode => [countryCode, policeNumber]),
+  ),
+);
