@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#006C82</color>
+</resources>
