@@ -4,8 +4,8 @@ import type {Place} from './place';
 import type {Locality} from './placeTable';
 
 export const MAX_CITY_DISTANCE_KM = 25;
-const MAX_DISTRICT_DISTANCE_KM = 3;
-const MAX_NEIGHBOURHOOD_DISTANCE_KM = 1.5;
+const MAX_DISTRICT_DISTANCE_KM = 2;
+const MAX_NEIGHBOURHOOD_DISTANCE_KM = 1;
 
 type PlaceNames = Pick<Place, 'neighbourhood' | 'district' | 'city'>;
 
@@ -34,21 +34,20 @@ export const selectPlaceNames = (
   }
 
   const city = getCityName(bestMatch.locality);
-  const sections = matches
-    .filter(({locality}) => locality.parentCity === city)
+  const [section] = matches
+    .filter(
+      ({locality, distanceKm}) =>
+        locality.parentCity === city && distanceKm <= MAX_DISTRICT_DISTANCE_KM,
+    )
     .sort((a, b) => a.distanceKm - b.distanceKm);
-  const district = sections.find(
-    ({locality, distanceKm}) =>
-      locality.district !== null && distanceKm <= MAX_DISTRICT_DISTANCE_KM,
-  )?.locality.district;
-  const neighbourhood = sections.find(
-    ({locality, distanceKm}) =>
-      locality.name !== locality.district &&
-      distanceKm <= MAX_NEIGHBOURHOOD_DISTANCE_KM,
-  )?.locality.name;
-  return {
-    neighbourhood: neighbourhood ?? null,
-    district: district ?? null,
-    city,
-  };
+  if (section === undefined) {
+    return {neighbourhood: null, district: null, city};
+  }
+
+  const {name, district} = section.locality;
+  const isNeighbourhood =
+    section.distanceKm <= MAX_NEIGHBOURHOOD_DISTANCE_KM &&
+    name !== district &&
+    name !== city;
+  return {neighbourhood: isNeighbourhood ? name : null, district, city};
 };

@@ -1,49 +1,55 @@
-import {around, distance} from 'geokdbush';
 import type {Locality} from '../../domain/location/placeTable';
-import {buildSpatialIndex, type GeoName} from './geoNames';
+import {
+  findParentCities,
+  getRadiusKm,
+  listDivisionCodes,
+} from './findParentCities';
+import type {GeoName} from './geoNames';
 
-const getRadiusKm = ({population}: GeoName) =>
-  Math.sqrt(Math.max(population, 2000) / (Math.PI * 4000));
+/** A smaller seat is a part of its district, not a name for all of it. */
+const MIN_SEAT_POPULATION = 100_000;
+
+/** The code of the division of `entry` one level below that of its `city`. */
+const getDistrictCode = (entry: GeoName, city: GeoName) => {
+  const cityCodes = listDivisionCodes(city);
+  const entryCodes = listDivisionCodes(entry);
+  return entryCodes[cityCodes.length - 1] === cityCodes.at(-1)
+    ? entryCodes[cityCodes.length]
+    : undefined;
+};
+
+/** A district is known by the name of its seat: Brooklyn, not Kings County. */
+const listSeatNames = (parents: Map<GeoName, GeoName>) =>
+  new Map(
+    [...parents].flatMap(([entry, city]) => {
+      const level = listDivisionCodes(city).length;
+      const districtCode = getDistrictCode(entry, city);
+      return districtCode &&
+        entry.featureCode === `PPLA${level}` &&
+        entry.population >= MIN_SEAT_POPULATION
+        ? [[districtCode, entry.name] as const]
+        : [];
+    }),
+  );
 
 export const buildLocalities = (
   entries: GeoName[],
-  _d: Map<string, string>,
+  divisionNames: Map<string, string>,
 ): Locality[] => {
-  const index = buildSpatialIndex(entries);
-  const parents = new Map<GeoName, GeoName>();
-  const cities = entries
-    .filter(entry => entry.population >= 50_000 && entry.featureCode !== 'PPLX')
-    .sort((a, b) => b.population - a.population);
-  for (const city of cities) {
-    if (parents.has(city)) {
-      continue;
-    }
-    const radiusKm = getRadiusKm(city);
-    for (const id of around(index, city.lon, city.lat, Infinity, radiusKm)) {
-      const entry = entries[id];
-      if (
-        entry &&
-        !parents.has(entry) &&
-        entry.countryCode === city.countryCode &&
-        entry.population < city.population &&
-        (entry.featureCode === 'PPLX' ||
-          (distance(city.lon, city.lat, entry.lon, entry.lat) < radiusKm / 2 &&
-            city.population > 3_000_000) ||
-          city.adminCodes.every(
-            (code, level) =>
-              !code ||
-              !entry.adminCodes[level] ||
-              code === entry.adminCodes[level],
-          ))
-      ) {
-        parents.set(entry, city);
-      }
-    }
-  }
-  return entries.map(entry => ({
-    ...entry,
-    radiusKm: getRadiusKm(entry),
-    parentCity: parents.get(entry)?.name ?? null,
-    district: null,
-  }));
+  const parents = findParentCities(entries);
+  const districtNames = new Map([...divisionNames, ...listSeatNames(parents)]);
+  return entries.map(entry => {
+    const city = parents.get(entry);
+    const districtCode = city && getDistrictCode(entry, city);
+    const district = districtCode && districtNames.get(districtCode);
+    return {
+      name: entry.name,
+      lat: entry.lat,
+      lon: entry.lon,
+      countryCode: entry.countryCode,
+      radiusKm: getRadiusKm(entry),
+      parentCity: city?.name ?? null,
+      district: district && !district.includes(city.name) ? district : null,
+    };
+  });
 };
