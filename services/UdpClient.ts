@@ -5,12 +5,15 @@ export interface UdpDatagram {
 }
 
 export interface UdpSocket {
-  /** Rejects when the send fails; on iOS the socket is then closed. */
+  /**
+   * Resolves once the datagram is sent. A failed send rejects, or on iOS closes
+   * the socket and never settles, so the caller needs a timeout.
+   */
   send(datagram: UdpDatagram): Promise<void>;
   close(): void;
 }
 
 export interface UdpClient {
-  /** Binds an unconnected socket to an ephemeral port. */
+  /** Binds an unconnected socket that may broadcast to an ephemeral port. */
   openSocket(onDatagram: (datagram: UdpDatagram) => void): Promise<UdpSocket>;
 }

@@ -1,0 +1,23 @@
+export interface ZonedTime {
+  /** ISO time in UTC. */
+  startedAt: string;
+  utcOffsetMinutes: number;
+}
+
+const MS_PER_MINUTE = 60_000;
+
+/** The wall-clock reading at an offset, whatever time zone the phone is in now. */
+export const getLocalTime = (timeMs: number, utcOffsetMinutes: number) => {
+  const isoTime = new Date(
+    timeMs + utcOffsetMinutes * MS_PER_MINUTE,
+  ).toISOString();
+  return {
+    /** YYYY-MM-DD */
+    date: isoTime.slice(0, 10),
+    /** HH:mm */
+    time: isoTime.slice(11, 16),
+  };
+};
+
+export const getLocalStartTime = ({startedAt, utcOffsetMinutes}: ZonedTime) =>
+  getLocalTime(Date.parse(startedAt), utcOffsetMinutes);

@@ -1,0 +1,23 @@
+import type {ScanLimitation} from './limitations';
+import type {ScanSummary} from './scan';
+
+export type Verdict =
+  'cameraEvidence' | 'unexplained' | 'inconclusive' | 'nothingFlagged';
+
+const visibilityLimitations: ScanLimitation[] = [
+  'fewDevices',
+  'socketsBlocked',
+];
+
+/** A scan that could not look must not read like one that found nothing. */
+export const getVerdict = (scan: ScanSummary): Verdict => {
+  if (scan.flagCount > 0) {
+    return scan.hasCameraEvidence ? 'cameraEvidence' : 'unexplained';
+  }
+  const isIncomplete =
+    scan.status === 'stopped' ||
+    scan.limitations.some(limitation =>
+      visibilityLimitations.includes(limitation),
+    );
+  return isIncomplete ? 'inconclusive' : 'nothingFlagged';
+};

@@ -1,0 +1,3 @@
+import type {AppThunk} from './store';
+
+export const monitorAccess = (): AppThunk => () => {};
