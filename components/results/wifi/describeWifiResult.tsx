@@ -1,0 +1,74 @@
+import type {Scan} from '../../../domain/scans/scan';
+import type {ScanResult} from '../../../domain/scans/scanResult';
+import type {NetworkDevice} from '../../../domain/wifi/networkDevice';
+import {formatDuration} from '../../../helpers/format';
+import {Footnote} from '../../Footnote';
+import {createCardBlock, createGroupBlocks} from '../../lists/blocks';
+import type {ResultDescription} from '../describeResult';
+import {messages as resultMessages} from '../messages';
+import {
+  describeDevice,
+  describeFlagReason,
+  getDeviceGroup,
+  type DeviceGroup,
+} from './describeDevice';
+import {DeviceRadar} from './DeviceRadar';
+import {messages} from './messages';
+import {NetworkDeviceRow} from './NetworkDeviceRow';
+
+const RADAR_SIZE = 104;
+
+const describeFinding = (scan: Scan, device: NetworkDevice): string => {
+  const reasons = device.evidence.map(
+    reason => `${describeFlagReason(device, reason).title}.`,
+  );
+  return `${describeDevice(scan, device).title} (${device.ip}): ${reasons.join(' ')}`;
+};
+
+export const describeWifiResult = (
+  scan: Scan,
+  {devices}: ScanResult<'wifi'>,
+): ResultDescription => {
+  const getGroupDevices = (group: DeviceGroup) =>
+    devices.filter(device => getDeviceGroup(scan, device) === group);
+  const createDeviceBlocks = (group: DeviceGroup) =>
+    createGroupBlocks(
+      messages.groups[group],
+      getGroupDevices(group).map(device => ({
+        key: device.ip,
+        element: <NetworkDeviceRow scan={scan} device={device} />,
+      })),
+    );
+  const unidentifiedBlocks = createDeviceBlocks('unidentified');
+
+  return {
+    picture: (
+      <DeviceRadar
+        scan={scan}
+        devices={devices}
+        size={RADAR_SIZE}
+        hubText={String(devices.length)}
+      />
+    ),
+    summary: resultMessages.describeDeviceCount(
+      devices.length,
+      formatDuration(scan.durationSec),
+    ),
+    blocks: [
+      ...createDeviceBlocks('flagged'),
+      ...unidentifiedBlocks,
+      ...(unidentifiedBlocks.length > 0
+        ? [
+            createCardBlock(
+              'unidentifiedNote',
+              <Footnote text={messages.unidentifiedNote} />,
+            ),
+          ]
+        : []),
+      ...createDeviceBlocks('identified'),
+    ],
+    findings: getGroupDevices('flagged').map(device =>
+      describeFinding(scan, device),
+    ),
+  };
+};

@@ -1,0 +1,27 @@
+import {useContext, type PropsWithChildren} from 'react';
+import {KeyboardAvoidingView, View} from 'react-native';
+import {ScreenContext} from '../../helpers/screenState';
+import {createStylesHook} from '../../helpers/theme';
+import {TabBar} from './TabBar';
+import {TopBar, type TopBarProps} from './TopBar';
+
+/** The frame of every screen: the top bar, the content and, on a tab's root, the tab bar. */
+export const Screen = ({
+  children,
+  ...topBarProps
+}: PropsWithChildren<TopBarProps>) => {
+  const styles = useStyles();
+  const {rootTab} = useContext(ScreenContext);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <TopBar {...topBarProps} />
+      <View style={styles.content}>{children}</View>
+      {rootTab !== null && <TabBar activeTab={rootTab} />}
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = createStylesHook(theme => ({
+  screen: {flex: 1, backgroundColor: theme.background},
+  content: {flex: 1},
+}));
