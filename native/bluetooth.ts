@@ -1,0 +1,3 @@
+import type {Bluetooth} from '../services/Bluetooth';
+
+export const bluetooth: Bluetooth = {};

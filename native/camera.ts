@@ -1,0 +1,3 @@
+import type {Camera} from '../services/Camera';
+
+export const camera: Camera = {};

@@ -1,0 +1,3 @@
+import type {FrameAnalyzer} from '../services/FrameAnalyzer';
+
+export const createFrameAnalyzer = (_serverUrl: string): FrameAnalyzer => ({});

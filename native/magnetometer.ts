@@ -1,0 +1,3 @@
+import type {Magnetometer} from '../services/Magnetometer';
+
+export const magnetometer: Magnetometer = {};

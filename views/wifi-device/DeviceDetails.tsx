@@ -1,0 +1,43 @@
+import {DetailRow} from '../../components/lists/DetailRow';
+import {Group} from '../../components/lists/Group';
+import {messages as wifiMessages} from '../../components/results/wifi/messages';
+import type {NetworkDevice} from '../../domain/wifi/networkDevice';
+import {messages} from './messages';
+
+export const DeviceDetails = ({device}: {device: NetworkDevice}) => {
+  const hasKnownKind =
+    device.kind !== 'unidentified' && device.kind !== 'other';
+  return (
+    <Group title={messages.details}>
+      {hasKnownKind && (
+        <DetailRow
+          label={messages.kind}
+          value={wifiMessages.kinds[device.kind]}
+        />
+      )}
+      {device.friendlyName !== null && (
+        <DetailRow label={messages.name} value={device.friendlyName} />
+      )}
+      <DetailRow
+        label={messages.vendor}
+        value={device.vendor ?? messages.unknown}
+      />
+      {device.model !== null && (
+        <DetailRow label={messages.model} value={device.model} />
+      )}
+      <DetailRow
+        label={messages.hostname}
+        value={device.hostname ?? messages.unknown}
+      />
+      <DetailRow label={messages.ip} value={device.ip} />
+      <DetailRow
+        label={messages.mac}
+        value={device.mac ?? messages.notVisible}
+      />
+      <DetailRow
+        label={messages.openPorts}
+        value={device.openPorts.join(', ') || messages.none}
+      />
+    </Group>
+  );
+};
