@@ -18,7 +18,7 @@ const esmPackages = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setUpJest.ts'],
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: [
     '/node_modules/',

@@ -1,0 +1,3 @@
+import type {Ads} from '../services/Ads';
+
+export class FakeAds implements Ads {}
