@@ -67,7 +67,7 @@ export class TaskScope {
     this.closeListeners.clear();
   }
 
-  private onClose(listener: () => void): Unsubscribe {
+  onClose(listener: () => void): Unsubscribe {
     this.closeListeners.add(listener);
     return () => this.closeListeners.delete(listener);
   }

@@ -5,21 +5,18 @@ import type {TaskScope} from './TaskScope';
 /** With the TCP connections, well below iOS's 256 file descriptors. */
 export const MAX_SOCKET_COUNT = 64;
 const MAX_DATAGRAM_BYTES = 9000;
-const MAX_REPLIES_PER_SENDER = 64;
+const MAX_BYTES_PER_SENDER = 131_072;
 
-interface UdpExchange {
-  /** All to one IP address. */
-  requests: UdpDatagram[];
-  /** Each attempt sends every request and then listens for `listenMs`. */
+/** Each attempt sends every request and then listens for `listenMs`. */
+export interface ExchangeTiming {
   attemptCount: number;
   listenMs: number;
-  endsOnFirstReply?: boolean;
-  onReply(datagram: UdpDatagram): void;
 }
 
 /**
- * Gives each destination its own socket. On iOS a failed send closes the
- * socket, which would lose the replies of every other host that shared it.
+ * A pool of sockets, each lent to one destination at a time: on iOS a failed
+ * send closes the socket, which would lose the replies of any host sharing it.
+ * Pooled sockets stay open until the scan ends, so late replies still arrive.
  */
 export class UdpTransport {
   /** The destinations of at least one successful send. */
@@ -27,73 +24,78 @@ export class UdpTransport {
 
   private readonly client: UdpClient;
   private readonly scope: TaskScope;
+  private readonly onDatagram: (datagram: UdpDatagram) => void;
   private readonly limit = pLimit(MAX_SOCKET_COUNT);
+  private readonly idleSockets: UdpSocket[] = [];
+  private readonly byteCountsByIp = new Map<string, number>();
 
-  constructor(client: UdpClient, scope: TaskScope) {
+  constructor(
+    client: UdpClient,
+    scope: TaskScope,
+    onDatagram: (datagram: UdpDatagram) => void,
+  ) {
     this.client = client;
     this.scope = scope;
+    this.onDatagram = onDatagram;
+    scope.onClose(() =>
+      this.idleSockets.splice(0).forEach(socket => socket.close()),
+    );
   }
 
-  /** Never rejects: `reachedIps` tells whether sending works at all. */
-  exchange(exchange: UdpExchange): Promise<void> {
+  /** `requests` all go to one address. Never rejects; failures show in `reachedIps`. */
+  exchange(requests: UdpDatagram[], timing: ExchangeTiming): Promise<void> {
     return this.limit(async () => {
-      if (this.scope.isClosed) {
-        return;
-      }
-      let isAnswered = false;
-      let endAttempt = () => {};
-      const onReply = this.limitReplies(datagram => {
-        exchange.onReply(datagram);
-        if (exchange.endsOnFirstReply) {
-          isAnswered = true;
-          endAttempt();
-        }
-      });
-      const socket = await this.client.openSocket(onReply).catch(() => null);
+      const socket = !this.scope.isClosed && (await this.acquireSocket());
       if (!socket) {
         return;
       }
-      for (
-        let index = 0;
-        index < exchange.attemptCount && !isAnswered;
-        index++
-      ) {
-        await this.scope.wait(exchange.listenMs, finish => {
-          endAttempt = finish;
-          this.sendAll(socket, exchange.requests, finish);
-        });
+      const isUsable = await this.sendAndListen(socket, requests, timing);
+      if (isUsable && !this.scope.isClosed) {
+        this.idleSockets.push(socket);
+      } else {
+        socket.close();
       }
-      socket.close();
     });
   }
 
-  private async sendAll(
-    socket: UdpSocket,
-    requests: UdpDatagram[],
-    onAllFailed: () => void,
-  ) {
-    const results = await Promise.allSettled(
-      requests.map(async request => {
-        await socket.send(request);
-        this.reachedIps.add(request.ip);
-      }),
+  private async acquireSocket(): Promise<UdpSocket | null> {
+    return (
+      this.idleSockets.pop() ??
+      this.client
+        .openSocket(datagram => this.receiveDatagram(datagram))
+        .catch(() => null)
     );
-    if (results.every(({status}) => status === 'rejected')) {
-      onAllFailed();
-    }
   }
 
-  private limitReplies(onReply: UdpExchange['onReply']) {
-    const replyCountsByIp = new Map<string, number>();
-    return (datagram: UdpDatagram) => {
-      const replyCount = (replyCountsByIp.get(datagram.ip) ?? 0) + 1;
-      replyCountsByIp.set(datagram.ip, replyCount);
-      if (
-        replyCount <= MAX_REPLIES_PER_SENDER &&
-        datagram.data.length <= MAX_DATAGRAM_BYTES
-      ) {
-        onReply(datagram);
-      }
+  /** Resolves to whether every send succeeded within the listening time. */
+  private async sendAndListen(
+    socket: UdpSocket,
+    requests: UdpDatagram[],
+    {attemptCount, listenMs}: ExchangeTiming,
+  ): Promise<boolean> {
+    let sentCount = 0;
+    const sendRequest = async (request: UdpDatagram) => {
+      await socket.send(request);
+      sentCount++;
+      this.reachedIps.add(request.ip);
     };
+    for (let attempt = 0; attempt < attemptCount; attempt++) {
+      await this.scope.wait(listenMs, () =>
+        Promise.allSettled(requests.map(sendRequest)),
+      );
+    }
+    return sentCount === attemptCount * requests.length;
+  }
+
+  private receiveDatagram(datagram: UdpDatagram) {
+    const {ip, data} = datagram;
+    if (data.length === 0 || data.length > MAX_DATAGRAM_BYTES) {
+      return;
+    }
+    const byteCount = (this.byteCountsByIp.get(ip) ?? 0) + data.length;
+    this.byteCountsByIp.set(ip, byteCount);
+    if (byteCount <= MAX_BYTES_PER_SENDER) {
+      this.onDatagram(datagram);
+    }
   }
 }

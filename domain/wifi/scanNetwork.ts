@@ -14,7 +14,13 @@ import {getSubnet} from './subnet';
 import {TaskScope} from './TaskScope';
 import {probeHostPorts, sweepTcp} from './tcpProbes';
 import {TcpTransport} from './TcpTransport';
-import {lookUpHostname, queryGroups, queryHost, sweepUdp} from './udpDiscovery';
+import {
+  lookUpHostname,
+  queryGroups,
+  queryHost,
+  recordDatagram,
+  sweepUdp,
+} from './udpDiscovery';
 import {UdpTransport} from './UdpTransport';
 
 const inspectHost = async (context: ScanContext, ip: string) => {
@@ -39,7 +45,9 @@ export const scanNetwork = async (
     gateway,
     scope,
     tcp: new TcpTransport(tcpClient, scope),
-    udp: new UdpTransport(udpClient, scope),
+    udp: new UdpTransport(udpClient, scope, datagram =>
+      recordDatagram(context, datagram),
+    ),
     hosts: new HostTable(subnet.targetIps, {
       onHostFound: ip => scope.startTask(() => inspectHost(context, ip)),
       onHostChanged: host => reporter.handleHostChange(host),

@@ -8,7 +8,7 @@ import {parseDescriptionLocation} from './protocols/ssdp';
 import type {UdpProtocol} from './protocols/udpProtocol';
 import {parseDescription} from './protocols/upnpDescription';
 import type {ScanContext} from './scanContext';
-import {MAX_SOCKET_COUNT} from './UdpTransport';
+import {MAX_SOCKET_COUNT, type ExchangeTiming} from './UdpTransport';
 
 const DNS_PORT = 53;
 const MAX_DESCRIPTIONS_PER_HOST = 3;
@@ -17,11 +17,7 @@ const MAX_DESCRIPTIONS_PER_HOST = 3;
 const GROUP_TIMING = {attemptCount: 3, listenMs: 1100};
 const SWEEP_TIMING = {attemptCount: 1, listenMs: 500};
 const LIVE_HOST_TIMING = {attemptCount: 2, listenMs: 400};
-
-const createRequests = (protocols: UdpProtocol[], ip: string): UdpDatagram[] =>
-  protocols.flatMap(({port, createQueries}) =>
-    createQueries(ip).map(data => ({ip, port, data})),
-  );
+const DNS_TIMING = {attemptCount: 2, listenMs: 150};
 
 const fetchDescription = async (
   {tcp, hosts, descriptionUrlsByIp}: ScanContext,
@@ -41,8 +37,15 @@ const fetchDescription = async (
   }
 };
 
-const recordReply = (context: ScanContext, datagram: UdpDatagram) => {
-  const {hosts, scope} = context;
+export const recordDatagram = (context: ScanContext, datagram: UdpDatagram) => {
+  const {hosts, scope, gateway} = context;
+  if (datagram.ip === gateway && datagram.port === DNS_PORT) {
+    // A lease outlives its device, so a name alone does not make a host alive.
+    parseReverseReply(datagram.data)
+      .filter(({ip}) => hosts.has(ip))
+      .forEach(({ip, evidence}) => hosts.confirmHost(ip, evidence));
+    return;
+  }
   hosts.confirmHost(datagram.ip, parseReply(datagram));
   const location = parseDescriptionLocation(datagram);
   if (location && hosts.has(datagram.ip)) {
@@ -51,16 +54,17 @@ const recordReply = (context: ScanContext, datagram: UdpDatagram) => {
 };
 
 const sendQueries = (
-  context: ScanContext,
+  {udp}: ScanContext,
   protocols: UdpProtocol[],
   ip: string,
-  timing: typeof SWEEP_TIMING,
+  timing: ExchangeTiming,
 ) =>
-  context.udp.exchange({
-    ...timing,
-    requests: createRequests(protocols, ip),
-    onReply: datagram => recordReply(context, datagram),
-  });
+  udp.exchange(
+    protocols.flatMap(({port, createQueries}) =>
+      createQueries(ip).map(data => ({ip, port, data})),
+    ),
+    timing,
+  );
 
 /** Fails on an iPhone without the multicast entitlement; `sweepUdp` covers that. */
 export const queryGroups = (context: ScanContext) =>
@@ -92,22 +96,9 @@ export const queryHost = (context: ScanContext, ip: string) =>
   sendQueries(context, udpProtocols, ip, LIVE_HOST_TIMING);
 
 /** Many routers serve the names that their DHCP clients gave. */
-export const lookUpHostname = async (
-  {udp, hosts, gateway}: ScanContext,
-  ip: string,
-) => {
-  if (gateway === null) {
-    return;
-  }
-  await udp.exchange({
-    ...LIVE_HOST_TIMING,
-    endsOnFirstReply: true,
-    requests: [{ip: gateway, port: DNS_PORT, data: createReverseQuery(ip)}],
-    onReply: ({ip: senderIp, data}) => {
-      const evidence = senderIp === gateway ? parseReverseReply(data, ip) : [];
-      if (evidence.length > 0) {
-        hosts.confirmHost(ip, evidence);
-      }
-    },
-  });
-};
+export const lookUpHostname = ({udp, gateway}: ScanContext, ip: string) =>
+  gateway &&
+  udp.exchange(
+    [{ip: gateway, port: DNS_PORT, data: createReverseQuery(ip)}],
+    DNS_TIMING,
+  );

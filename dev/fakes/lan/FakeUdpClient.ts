@@ -11,7 +11,7 @@ const DNS_PORT = 53;
 
 const isGroupAddress = (ip: string): boolean => /^(224|239)\.|\.255$/.test(ip);
 
-/** Follows iOS, where a failed send closes the socket. */
+/** Follows iOS, where a failed send closes the socket and never settles. */
 export class FakeUdpClient implements UdpClient {
   socketCount = 0;
   peakSocketCount = 0;
@@ -35,7 +35,7 @@ export class FakeUdpClient implements UdpClient {
         this.lan.contactedIps.add(ip);
         isOpen &&= this.canSendTo(ip);
         if (!isOpen) {
-          throw new Error(`Send to ${ip}:${port} failed.`);
+          return new Promise(() => {});
         }
         for (const host of this.getRecipients(ip)) {
           const reply = this.getResponder(host, port)?.(data);

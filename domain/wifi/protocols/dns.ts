@@ -1,8 +1,11 @@
 import {Buffer} from 'buffer';
 import {decode, encode, type Answer} from 'dns-packet';
 
+export const reverseOctets = (ip: string): string =>
+  ip.split('.').reverse().join('.');
+
 export const getReverseName = (ip: string): string =>
-  `${ip.split('.').reverse().join('.')}.in-addr.arpa`;
+  `${reverseOctets(ip)}.in-addr.arpa`;
 
 export const createPointerQuery = (
   names: readonly string[],

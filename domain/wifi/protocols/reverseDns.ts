@@ -3,10 +3,12 @@ import {createEvidence, type Evidence} from '../evidence';
 import {
   createPointerQuery,
   decodeRecords,
-  getPointerTargets,
   getReverseName,
+  reverseOctets,
 } from './dns';
 import {parseSafely} from './parseSafely';
+
+const REVERSE_NAME = /^((?:\d+\.){3}\d+)\.in-addr\.arpa$/i;
 
 export const createReverseQuery = (ip: string): Uint8Array =>
   createPointerQuery([getReverseName(ip)], RECURSION_DESIRED);
@@ -14,20 +16,25 @@ export const createReverseQuery = (ip: string): Uint8Array =>
 /** Some routers generate a name such as `ip-10-0-0-7` for any address, used or not. */
 const isGeneratedName = (name: string, ip: string): boolean => {
   const numbers = `.${(name.match(/\d+/g) ?? []).map(Number).join('.')}.`;
-  const octets = ip.split('.');
   return (
     numbers.includes(`.${ip}.`) ||
-    numbers.includes(`.${[...octets].reverse().join('.')}.`) ||
-    new RegExp(`^(dhcp|host|ip|client)-?${octets[3]}(\\.|$)`, 'i').test(name)
+    numbers.includes(`.${reverseOctets(ip)}.`) ||
+    new RegExp(`^(dhcp|host|ip|client)-?${ip.split('.')[3]}(\\.|$)`, 'i').test(
+      name,
+    )
   );
 };
 
-export const parseReverseReply = (data: Uint8Array, ip: string): Evidence[] =>
-  parseSafely(() =>
-    createEvidence({
-      hostname: getPointerTargets(
-        decodeRecords(data),
-        getReverseName(ip),
-      ).filter(name => !isGeneratedName(name, ip)),
-    }),
-  );
+export const parseReverseReply = (
+  data: Uint8Array,
+): {ip: string; evidence: Evidence[]}[] =>
+  parseSafely(() => decodeRecords(data)).flatMap(record => {
+    const reversedIp = REVERSE_NAME.exec(record.name)?.[1];
+    if (record.type !== 'PTR' || !reversedIp) {
+      return [];
+    }
+    const ip = reverseOctets(reversedIp);
+    return isGeneratedName(record.data, ip)
+      ? []
+      : {ip, evidence: createEvidence({hostname: record.data})};
+  });
