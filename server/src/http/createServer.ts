@@ -61,6 +61,17 @@ export const createServer = async (
     done(null, body),
   );
 
+  // Otherwise a connection that is busy at shutdown stays open for the keep-alive timeout.
+  let isClosing = false;
+  server.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  server.addHook('onSend', async (_, reply) => {
+    if (isClosing) {
+      reply.header('connection', 'close');
+    }
+  });
+
   server.get('/health', {logLevel: 'warn'}, () => ({status: 'ok'}));
   server.post(
     '/analyze',

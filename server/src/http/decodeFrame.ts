@@ -6,7 +6,7 @@ const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const MAX_SIDE_PX = 4096;
 
 /** The size that the app sends; a larger frame is reduced to it. */
-const ANALYSIS_SIDE_PX = 1024;
+export const ANALYSIS_SIDE_PX = 1024;
 
 // libvips would otherwise keep recent frames in memory.
 sharp.cache(false);

@@ -1,6 +1,6 @@
-import * as tf from '@tensorflow/tfjs-core';
 import type {Detection} from '../box';
 import {COCO_CLASS_INDEXES} from '../labels';
+import {computeRows} from './computeRows';
 import {sigmoid} from './head';
 import {predictCoco, type FeatureMaps, type NanoDet} from './nanoDet';
 import type {Size} from './rgbImage';
@@ -12,7 +12,7 @@ const DISTANCE_BIN_COUNT = 11;
 export const COCO_SCORE_CUTOFF = 0.4;
 
 /** The softmax expectation over one side's bins, in strides. */
-const decodeDistance = (cell: number[], sideIndex: number): number => {
+const decodeDistance = (cell: Float32Array, sideIndex: number): number => {
   const start = COCO_CLASS_COUNT + sideIndex * DISTANCE_BIN_COUNT;
   const weights = cell.slice(start, start + DISTANCE_BIN_COUNT).map(Math.exp);
   return (
@@ -22,7 +22,7 @@ const decodeDistance = (cell: number[], sideIndex: number): number => {
 };
 
 const decodeCell = (
-  cell: number[],
+  cell: Float32Array,
   column: number,
   row: number,
   cellSize: Size,
@@ -49,15 +49,15 @@ export const detectCocoObjects = (
   nanoDet: NanoDet,
   maps: FeatureMaps,
 ): Detection[] =>
-  tf
-    .tidy(() => predictCoco(nanoDet, maps).map(output => output.arraySync()))
-    .flatMap(([rows = []]) =>
-      rows.flatMap((cells, row) =>
-        cells.flatMap((cell, column) =>
-          decodeCell(cell, column, row, {
-            width: 1 / cells.length,
-            height: 1 / rows.length,
-          }),
+  (['head16', 'head32'] as const).flatMap(mapName => {
+    const [, rowCount, columnCount] = maps[mapName].shape;
+    return computeRows(() => predictCoco(nanoDet, maps, mapName)).flatMap(
+      (cell, cellIndex) =>
+        decodeCell(
+          cell,
+          cellIndex % columnCount,
+          Math.floor(cellIndex / columnCount),
+          {width: 1 / columnCount, height: 1 / rowCount},
         ),
-      ),
     );
+  });

@@ -1,5 +1,6 @@
 import * as tf from '@tensorflow/tfjs-core';
 import type {Box} from '../box';
+import {computeVector} from './computeRows';
 import {decodeHeadOutput, runHead, type Head, type Prediction} from './head';
 import {createInput, extractFeatures, type NanoDet} from './nanoDet';
 import {resampleRegion, type RgbImage, type Size} from './rgbImage';
@@ -47,7 +48,7 @@ export const getCropFeatures = async (
   region: Box,
 ): Promise<Float32Array> => {
   const crop = await resampleRegion(image, region, CROP_SIZE);
-  return tf.tidy(() => {
+  return computeVector(() => {
     const maps = extractFeatures(nanoDet, createInput(crop));
     const parts = [
       poolToGrid(maps.backbone8),
@@ -58,9 +59,7 @@ export const getCropFeatures = async (
       sliceCenter(maps.backbone32, 1),
       sliceCenter(maps.head32, 1),
     ];
-    return tf
-      .concat(parts.map(part => tf.reshape(part, [-1])))
-      .dataSync<'float32'>();
+    return tf.concat(parts.map(part => tf.reshape(part, [-1])));
   });
 };
 
@@ -72,8 +71,8 @@ export const classifyCandidate = async (
 ): Promise<Prediction> => {
   const region = getCropRegion(candidate, image);
   const features = await getCropFeatures(nanoDet, image, region);
-  const output = tf.tidy(() =>
-    runHead(head, tf.tensor2d(features, [1, features.length])).dataSync(),
+  const output = computeVector(() =>
+    runHead(head, tf.tensor2d(features, [1, features.length])),
   );
-  return decodeHeadOutput([...output], region);
+  return decodeHeadOutput(output, region);
 };

@@ -42,11 +42,13 @@ export type Prediction = Box & {
   confidence: number;
 };
 
-export const decodeHeadOutput = (output: number[], anchor: Box): Prediction => {
-  const scores = output.slice(0, TRAINED_LABELS.length).map(sigmoid);
-  const [offsetX = 0, offsetY = 0, logWidth = 0, logHeight = 0] = output.slice(
-    TRAINED_LABELS.length,
-  );
+export const decodeHeadOutput = (
+  output: Float32Array,
+  anchor: Box,
+): Prediction => {
+  const scores = TRAINED_LABELS.map((_, index) => sigmoid(output[index] ?? 0));
+  const [offsetX = 0, offsetY = 0, logWidth = 0, logHeight = 0] =
+    output.subarray(TRAINED_LABELS.length);
   const w = anchor.w * Math.exp(logWidth);
   const h = anchor.h * Math.exp(logHeight);
   return {

@@ -149,8 +149,11 @@ export const extractFeatures = (
     };
   });
 
+const COCO_LAYER_INDEXES = {head16: 31, head32: 33};
+
 /** Per cell: 80 COCO class logits, then 4 × 11 distance-bin logits. */
-export const predictCoco = (nanoDet: NanoDet, maps: FeatureMaps) => [
-  convolve(nanoDet, 31, maps.head16),
-  convolve(nanoDet, 33, maps.head32),
-];
+export const predictCoco = (
+  nanoDet: NanoDet,
+  maps: FeatureMaps,
+  mapName: keyof typeof COCO_LAYER_INDEXES,
+): tf.Tensor4D => convolve(nanoDet, COCO_LAYER_INDEXES[mapName], maps[mapName]);

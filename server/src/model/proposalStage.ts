@@ -1,5 +1,6 @@
 import * as tf from '@tensorflow/tfjs-core';
 import {getIou, suppressOverlaps, type Box} from '../box';
+import {computeRows} from './computeRows';
 import {
   completeHead,
   decodeHeadOutput,
@@ -78,9 +79,8 @@ export const predictCells = (
   maps: FeatureMaps,
   size: Size,
 ): Prediction[] =>
-  (tf.tidy(() => runProposalHead(head, maps).arraySync()) as number[][]).map(
-    (output, cellIndex) =>
-      decodeHeadOutput(output, getCellAnchor(cellIndex, size)),
+  computeRows(() => runProposalHead(head, maps)).map((output, cellIndex) =>
+    decodeHeadOutput(output, getCellAnchor(cellIndex, size)),
   );
 
 export const selectCandidates = (

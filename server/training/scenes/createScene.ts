@@ -1,0 +1,111 @@
+import sharp from 'sharp';
+import {toPipeline, toRgbImage, type RgbImage} from '../../src/model/rgbImage';
+import {IGNORE_LABEL, type Photo} from '../photoDirectory';
+import type {Random} from '../random';
+import {
+  createSurface,
+  cropPhoto,
+  keepVisibleBoxes,
+  mirrorScene,
+  type Scene,
+} from './backgrounds';
+import type {LabelledSprite} from './createSprite';
+import {pasteSprite} from './pasteSprite';
+
+type SceneFactory = (
+  photos: Photo[],
+  sprites: LabelledSprite[],
+  random: Random,
+) => Promise<Scene>;
+
+const createRealObjectScene: SceneFactory = (photos, _, random) => {
+  const {photo, box} = random.pick(
+    photos.flatMap(candidate =>
+      candidate.boxes
+        .filter(({label}) => label !== IGNORE_LABEL)
+        .map(labelledBox => ({photo: candidate, box: labelledBox})),
+    ),
+  );
+  return cropPhoto(photo, random.logUniform(0.75, 2.6), random, box);
+};
+
+const createRealRoomScene: SceneFactory = (photos, _, random) =>
+  cropPhoto(random.pick(photos), random.logUniform(0.5, 2.5), random);
+
+const createFurnishedRoomScene: SceneFactory = async (
+  photos,
+  sprites,
+  random,
+) => {
+  let scene = await createRealRoomScene(photos, sprites, random);
+  for (let count = random.integer(2, 5); count > 0; count--) {
+    const objectSide = random.logUniform(0.055, 0.35);
+    scene = await pasteSprite(scene, random.pick(sprites), objectSide, random);
+  }
+  return scene;
+};
+
+const createCloseUpScene: SceneFactory = async (photos, sprites, random) => {
+  let scene = random.chance(0.55)
+    ? createSurface(random)
+    : await cropPhoto(random.pick(photos), random.logUniform(1.5, 6), random);
+  for (const objectSide of [
+    random.uniform(0.3, 0.95),
+    random.logUniform(0.08, 0.45),
+    random.logUniform(0.08, 0.3),
+  ]) {
+    scene = await pasteSprite(scene, random.pick(sprites), objectSide, random);
+  }
+  return scene;
+};
+
+/** A factory's share of the scenes is the number of its entries. */
+const SCENE_FACTORIES = [
+  ...Array<SceneFactory>(2).fill(createRealObjectScene),
+  ...Array<SceneFactory>(2).fill(createRealRoomScene),
+  ...Array<SceneFactory>(3).fill(createFurnishedRoomScene),
+  ...Array<SceneFactory>(3).fill(createCloseUpScene),
+];
+
+/** Exposure, white balance, gamma, noise, defocus and JPEG compression. */
+export const simulateCamera = async (
+  image: RgbImage,
+  random: Random,
+): Promise<RgbImage> => {
+  const exposure = 255 * Math.exp(random.jitter(0.35));
+  const gamma = Math.exp(random.jitter(0.4));
+  const noiseLevel = random.logUniform(1, 10);
+  const toneCurves = [0, 1, 2].map(() => {
+    const gain = exposure * (1 + random.jitter(0.1));
+    return Float32Array.from(
+      {length: 256},
+      (_, v) => gain * (v / 255) ** gamma,
+    );
+  });
+  const pixels = new Uint8ClampedArray(image.pixels).map(
+    (value, index) =>
+      (toneCurves[index % 3]?.[value] ?? 0) + random.jitter(noiseLevel),
+  );
+  const jpeg = await toPipeline({
+    ...image,
+    pixels: new Uint8Array(pixels.buffer),
+  })
+    .modulate({saturation: random.uniform(0.6, 1.3)})
+    .blur(random.chance(0.4) && random.uniform(0.5, 1.2))
+    .jpeg({quality: random.integer(50, 92)})
+    .toBuffer();
+  return toRgbImage(sharp(jpeg));
+};
+
+export const createScene: SceneFactory = async (photos, sprites, random) => {
+  const {image, boxes} = await random.pick(SCENE_FACTORIES)(
+    photos,
+    sprites,
+    random,
+  );
+  const scene = {
+    image: await simulateCamera(image, random),
+    boxes: keepVisibleBoxes(boxes),
+  };
+  return random.chance(0.5) ? mirrorScene(scene) : scene;
+};
