@@ -28,3 +28,8 @@ export const aiBoxSchema = object({
 });
 
 export type AiBox = InferType<typeof aiBoxSchema>;
+
+export const getBoxCenter = ({x, y, w, h}: AiBox) => ({
+  x: x + w / 2,
+  y: y + h / 2,
+});

@@ -1,0 +1,2 @@
+export const toPercent = (fraction: number): `${number}%` =>
+  `${fraction * 100}%`;
