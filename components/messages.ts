@@ -17,6 +17,11 @@ export const messages = {
   name: 'Name',
   loading: 'Loading',
   actionFailed: 'That didn’t work. Please try again.',
+  deleteScan: {
+    title: 'Delete this scan?',
+    text: 'Its results and photo will be removed from this phone. This cannot be undone.',
+    confirm: 'Delete scan',
+  },
   titleErrors: {
     empty: 'Enter a name.',
     tooLong: `Use ${MAX_TITLE_LENGTH} characters or fewer.`,

@@ -3,6 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import {compareNewestFirst} from '../domain/scans/history';
 import type {Scan, ScanSummary} from '../domain/scans/scan';
 import type {RootState} from './store';
 
@@ -97,6 +98,6 @@ export const selectScanSummaries = createSelector(
     return [
       ...finishedScans,
       ...storedSummaries.filter(({id}) => !openIds.has(id)),
-    ].sort((a, b) => (a.startedAt < b.startedAt ? 1 : -1));
+    ].sort(compareNewestFirst);
   },
 );

@@ -7,6 +7,7 @@ import {
   screen,
   within,
 } from '@testing-library/react-native';
+import {Image} from 'react-native';
 import {
   ApplicationMock,
   mockNativeComponents,
@@ -105,4 +106,12 @@ export const changePhone = async change => {
 export const runWifiScan = async () => {
   await pressButton('Start');
   await advanceTime(9000);
+};
+
+/** Reports every mounted image as drawn, which Jest never does by itself. */
+export const loadImages = async () => {
+  screen
+    .UNSAFE_queryAllByType(Image)
+    .forEach(image => fireEvent(image, 'loadEnd'));
+  await advanceTime(500);
 };

@@ -25,7 +25,7 @@ const scanSummarySchema = object({
     .required(),
   limitations: array(string().oneOf(scanLimitations).required()).required(),
   roomCheckId: string().nullable().defined(),
-});
+}).required();
 
 export type ScanSummary = InferType<typeof scanSummarySchema>;
 
