@@ -38,6 +38,10 @@ export class HostTable {
     return this.hostsByIp.has(ip);
   }
 
+  get(ip: string): Host | undefined {
+    return this.hostsByIp.get(ip);
+  }
+
   /** In the order of `targetIps`. */
   getHosts(): Host[] {
     return [...this.targetIps].flatMap(ip => this.hostsByIp.get(ip) ?? []);

@@ -1,6 +1,6 @@
 import {getValues} from './evidence';
 import type {Host} from './host';
-import {streamPorts} from './ports';
+import {HTTP_PORT, streamPorts, sweepPorts} from './ports';
 
 const MIN_GROUP_SIZE = 16;
 const MIN_GROUP_SIZE_IN_SMALL_SUBNET = 4;
@@ -8,13 +8,15 @@ const MIN_GROUP_SIZE_IN_SMALL_SUBNET = 4;
 interface SweepSummary {
   targetCount: number;
   gateway: string | null;
-  hasSilentAddress: boolean;
+  /** The most sweep probes that any one unused address has left unanswered. */
+  maxSilentProbeCount: number;
 }
 
 const getTcpSignature = (host: Host): string =>
   JSON.stringify([
     host.acceptsEveryPort,
     [...host.acceptingPorts].sort((a, b) => a - b),
+    host.protocolsByPort,
     getValues(host.evidence, 'banner').sort(),
   ]);
 
@@ -29,6 +31,9 @@ const groupBySignature = (hosts: Host[]): Host[][] => {
   return [...groups.values()];
 };
 
+const hasHttpPort = ({acceptingPorts}: Host): boolean =>
+  acceptingPorts.includes(HTTP_PORT);
+
 const hasStreamPort = ({acceptingPorts}: Host): boolean =>
   streamPorts.some(port => acceptingPorts.includes(port));
 
@@ -39,15 +44,18 @@ const hasStreamPort = ({acceptingPorts}: Host): boolean =>
  */
 export const findProxiedIps = (
   hosts: Host[],
-  {targetCount, gateway, hasSilentAddress}: SweepSummary,
+  {targetCount, gateway, maxSilentProbeCount}: SweepSummary,
 ): Set<string> => {
   const minGroupSize = Math.max(
     MIN_GROUP_SIZE_IN_SMALL_SUBNET,
     Math.min(MIN_GROUP_SIZE, targetCount / 2),
   );
+  // A captive portal answers only on port 80, which the last sweep pass probes.
+  const hasSilentCounterexample = (group: Host[]) =>
+    maxSilentProbeCount >= (group.every(hasHttpPort) ? sweepPorts.length : 1);
   const isProxied = (group: Host[]) =>
     group.length >= minGroupSize &&
-    (!hasSilentAddress ||
+    (!hasSilentCounterexample(group) ||
       group.every(host => host.acceptsEveryPort) ||
       (group.length > targetCount / 2 && group.every(hasStreamPort)));
 

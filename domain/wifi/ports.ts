@@ -1,8 +1,22 @@
-export const RTSP_PORT = 554;
+const RTSP_PORT = 554;
 export const HTTP_PORT = 80;
 
 /** Open ports that earn the "Stream port" badge. */
 export const streamPorts = [RTSP_PORT, 8554];
+
+/** One pass each. 554 is first, so that most cameras are flagged by their first probe. */
+export const sweepPorts = [RTSP_PORT, HTTP_PORT];
+
+/** What remains of `probedPorts` when many hosts drop connects to closed ports. */
+export const corePorts = [
+  ...streamPorts,
+  37777,
+  34567,
+  HTTP_PORT,
+  443,
+  8000,
+  8080,
+];
 
 /** Unassigned and below the ephemeral ranges: a host that accepts it accepts any port. */
 export const CONTROL_PORT = 28_461;
@@ -29,7 +43,6 @@ export const probedPorts: {port: number; protocol?: 'http' | 'rtsp'}[] = [
   {port: 1400}, // Sonos
   {port: 2869}, // Windows media sharing
   {port: 8009}, // Google Cast, Fire TV
-  {port: 9999}, // Kasa plugs
   {port: 62078}, // iPhone and iPad
   {port: HTTP_PORT, protocol: 'http'},
   {port: 10554, protocol: 'rtsp'},

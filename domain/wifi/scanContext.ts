@@ -16,6 +16,8 @@ export interface ScanContext {
   silentProbeCounts: Map<string, number>;
   /** `ip:port` of each port that has accepted or refused a connection. */
   answeredEndpoints: Set<string>;
+  /** Live hosts that left the control port unanswered. */
+  filteringIps: Set<string>;
   /** The UPnP descriptions that have been requested. */
   descriptionUrlsByIp: Map<string, Set<string>>;
 }

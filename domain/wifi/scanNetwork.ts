@@ -54,6 +54,7 @@ export const scanNetwork = async (
     }),
     silentProbeCounts: new Map(),
     answeredEndpoints: new Set(),
+    filteringIps: new Set(),
     descriptionUrlsByIp: new Map(),
   };
   const reporter = new ProgressReporter({

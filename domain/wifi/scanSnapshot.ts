@@ -1,8 +1,8 @@
 import type {ScanLimitation} from '../scans/limitations';
 import {findProxiedIps} from './findProxiedIps';
 import type {Host} from './host';
+import {sweepPorts} from './ports';
 import type {ScanContext} from './scanContext';
-import {sweepPorts} from './tcpProbes';
 
 /** The hosts to list: all that answered, except those that a gateway imitates. */
 export const getVisibleHosts = (context: ScanContext): Host[] => {
@@ -11,7 +11,12 @@ export const getVisibleHosts = (context: ScanContext): Host[] => {
   const proxiedIps = findProxiedIps(liveHosts, {
     targetCount: subnet.targetIps.length,
     gateway,
-    hasSilentAddress: [...silentProbeCounts.keys()].some(ip => !hosts.has(ip)),
+    maxSilentProbeCount: Math.max(
+      0,
+      ...[...silentProbeCounts]
+        .filter(([ip]) => !hosts.has(ip))
+        .map(([, count]) => count),
+    ),
   });
   return liveHosts.filter(({ip}) => !proxiedIps.has(ip));
 };

@@ -1,13 +1,16 @@
 import pLimit from 'p-limit';
-import {CONTROL_PORT, HTTP_PORT, probedPorts, RTSP_PORT} from './ports';
+import {CONTROL_PORT, corePorts, probedPorts, sweepPorts} from './ports';
 import {parseBanner} from './protocols/banner';
 import {createHttpRequest} from './protocols/http';
 import {createRtspRequest} from './protocols/rtsp';
 import type {ScanContext} from './scanContext';
 import {MAX_CONNECTION_COUNT, type TcpStatus} from './TcpTransport';
 
-/** One pass each. 554 is first, so that most cameras are flagged by their first probe. */
-export const sweepPorts = [RTSP_PORT, HTTP_PORT];
+/**
+ * Every closed port of a host that filters ports costs a full timeout. A
+ * captive portal makes all 253 addresses look like that, which would take minutes.
+ */
+const MAX_FULLY_PROBED_FILTERING_HOSTS = 16;
 
 const requestFactories = {http: createHttpRequest, rtsp: createRtspRequest};
 
@@ -49,7 +52,7 @@ const probePort = async (
 };
 
 export const sweepTcp = async (context: ScanContext) => {
-  const {subnet, hosts, silentProbeCounts} = context;
+  const {subnet, scope, hosts, silentProbeCounts} = context;
   // Feeding the transport's queue gradually lets a live host's port probes run
   // ahead of the remaining addresses.
   const limit = pLimit(MAX_CONNECTION_COUNT);
@@ -57,7 +60,7 @@ export const sweepTcp = async (context: ScanContext) => {
     if (!hosts.has(ip)) {
       await probePort(context, ip, port);
     }
-    if (!hosts.has(ip)) {
+    if (!hosts.has(ip) && !scope.isClosed) {
       silentProbeCounts.set(ip, (silentProbeCounts.get(ip) ?? 0) + 1);
     }
   };
@@ -68,18 +71,36 @@ export const sweepTcp = async (context: ScanContext) => {
   );
 };
 
+const selectPorts = (
+  {hosts, filteringIps}: ScanContext,
+  ip: string,
+  controlStatus: TcpStatus,
+): number[] => {
+  if (controlStatus === 'open') {
+    return sweepPorts;
+  }
+  if (
+    controlStatus === 'refused' ||
+    filteringIps.size <= MAX_FULLY_PROBED_FILTERING_HOSTS
+  ) {
+    return probedPorts.map(({port}) => port);
+  }
+  return hosts.get(ip)?.isConfirmed ? corePorts : sweepPorts;
+};
+
 export const probeHostPorts = async (context: ScanContext, ip: string) => {
-  let acceptsEveryPort = false;
-  await context.tcp.probe({
+  const {tcp, hosts, filteringIps} = context;
+  let ports: number[] = [];
+  await tcp.probe({
     ip,
     port: CONTROL_PORT,
     onStatus: status => {
-      acceptsEveryPort = status === 'open';
-      context.hosts.updateHost(ip, () => ({acceptsEveryPort}));
+      if (!isAnswer(status)) {
+        filteringIps.add(ip);
+      }
+      ports = selectPorts(context, ip, status);
+      hosts.updateHost(ip, () => ({acceptsEveryPort: status === 'open'}));
     },
   });
-  const ports = acceptsEveryPort
-    ? sweepPorts
-    : probedPorts.map(({port}) => port);
   await Promise.all(ports.map(port => probePort(context, ip, port)));
 };

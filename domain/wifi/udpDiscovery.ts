@@ -6,6 +6,7 @@ import {pppp} from './protocols/pppp';
 import {createReverseQuery, parseReverseReply} from './protocols/reverseDns';
 import {parseDescriptionLocation} from './protocols/ssdp';
 import type {UdpProtocol} from './protocols/udpProtocol';
+import {unicastMdns} from './protocols/unicastMdns';
 import {parseDescription} from './protocols/upnpDescription';
 import type {ScanContext} from './scanContext';
 import {MAX_SOCKET_COUNT, type ExchangeTiming} from './UdpTransport';
@@ -40,13 +41,22 @@ const fetchDescription = async (
 export const recordDatagram = (context: ScanContext, datagram: UdpDatagram) => {
   const {hosts, scope, gateway} = context;
   if (datagram.ip === gateway && datagram.port === DNS_PORT) {
+    hosts.markAlive(gateway);
     // A lease outlives its device, so a name alone does not make a host alive.
     parseReverseReply(datagram.data)
       .filter(({ip}) => hosts.has(ip))
       .forEach(({ip, evidence}) => hosts.confirmHost(ip, evidence));
     return;
   }
-  hosts.confirmHost(datagram.ip, parseReply(datagram));
+  // A gateway that relays mDNS lists the service types of other networks as its own.
+  const mayBeRelayed =
+    datagram.ip === gateway && datagram.port === unicastMdns.port;
+  hosts.confirmHost(
+    datagram.ip,
+    parseReply(datagram).filter(
+      ({field}) => !(mayBeRelayed && field === 'service'),
+    ),
+  );
   const location = parseDescriptionLocation(datagram);
   if (location && hosts.has(datagram.ip)) {
     scope.startTask(() => fetchDescription(context, datagram.ip, location));

@@ -24,6 +24,7 @@ export const cameraModules: DeviceFamily[] = [
   {
     kind: 'camera',
     vendor: 'Yoosee',
+    macOwner: /gwelltimes/i,
     brand: /yoosee|gwelltimes|\bsri(cam|home)/,
     product: /^gw-(ipc|ap)/,
     banner: /^rtspserver-0-0-0-\d/,
@@ -56,25 +57,25 @@ export const cameraModules: DeviceFamily[] = [
   {
     kind: 'camera',
     banner:
-      /^(tas-tech|jaws\/|ipc-rtsp|h264-?dvr|juan-?ipc)|^(dvr|nvr)-(components|web|login)|^wificam$/,
+      /^(tas-tech|jaws\/|ipc-rtsp|juan-?ipc|alphapd|gm-streaming-server|wym\/)|^(dvr|nvr)-(components|web|login)/,
   },
   // Programs that turn a computer or a spare phone into a camera.
   {
     kind: 'camera',
     product:
-      /motioneye|thingino|openipc|droidcam|zoneminder|blue-?iris|mjpg-streamer|webcamxp|\byawcam/,
-    banner: /^ip-webcam|^motion\/\d|^multipart\/x-mixed-replace/,
+      /motioneye|thingino|openipc|droidcam|zoneminder|blue-?iris|mjpg-streamer|webcamxp|\byawcam|securityspy/,
+    banner: /^ip-webcam|^motion(-httpd)?\/\d|^multipart\/x-mixed-replace/,
   },
   {
     kind: 'camera',
     product:
-      /\b(ip|net|network|wi-?fi|spy|mini|hidden|nanny|security|smart)-?cam(era)?(?![a-z])|hdwificam/,
+      /\b(ip|net|network|spy|hidden|nanny|security)-?cam(era)?(?![a-z])|(network|digital)-video-recorder|\b(hd)?(wifi|mini|smart)cam/,
   },
   // "Camera" is also Italian for room, and Cam is a first name.
   {
     kind: 'camera',
     keyword:
-      /(\b(cam|ipc|nvr|dvr|cctv|kamera|c[aá]m[ae]ra)|camera|webcam|doorbell)(?![a-z]|-da-letto)|baby-?(cam|monitor)/,
+      /(\b(cam|ipc|nvr|dvr|cctv|kamera|c[aá]m[ae]ra)|camera|webcam|doorbell)(?![a-z@]|-da-letto)|baby-?monitor|(baby|pet|door|indoor|outdoor|room|home)cam(?![a-z])/,
   },
   {
     kind: 'camera',
@@ -82,6 +83,16 @@ export const cameraModules: DeviceFamily[] = [
   },
   {
     kind: 'camera',
-    ports: [[8800], [7103], [8765], [10554], [5544], [554, 8899]],
+    ports: [
+      [8800],
+      [7103],
+      [8765],
+      [10554],
+      [5544],
+      [554, 8899],
+      [554, 8000, 9000],
+      [554, 6668],
+      [8554, 6668],
+    ],
   },
 ];

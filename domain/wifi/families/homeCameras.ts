@@ -7,8 +7,8 @@ export const homeCameras: DeviceFamily[] = [
     vendor: 'TP-Link',
     reply: /^tplink:.*(camera|doorbell|nvr)/i,
     product:
-      /\b(tapo|kasa)-?(cam|c\d{3}|tc\d\d|d\d{3})|^(kc\d{3}|kd110|ec[67]\d|nc[24]\d0|tl-(sc|ipc)\d+)|\bvigi-(c|nvr)/,
-    keyword: /^(c[1-8]\d\d[a-z]{0,2}|tc\d\d|d[12]\d\d)(-[\da-f]{4,6})?$/,
+      /\b(tapo|kasa)-?(cam|c\d{3}|tc\d\d|d\d{3})|^(kc\d{3}|kd110|nc[24]\d0|tl-(sc|ipc)\d+)|^ec[67]0$|\bvigi-(c|nvr)/,
+    keyword: /^(c[1-8]\d\d(ws?|p|s|gw?)?|tc\d\d|d[12]\d\d)(-[\da-f]{4,6})?$/,
     ports: [[554, 2020]],
   },
   {
@@ -19,6 +19,7 @@ export const homeCameras: DeviceFamily[] = [
   {
     kind: 'camera',
     vendor: 'Ring',
+    macOwner: /^ring llc/i,
     brand: /^ring(-[\da-f]{2,12}|-llc)?$/,
     product:
       /^ring-?(\w*cam|door|video|pro\b|elite|stick|spotlight|floodlight|indoor|peephole)/,
@@ -36,7 +37,7 @@ export const homeCameras: DeviceFamily[] = [
     brand: /\barlo(-?(pro|q|ultra|go|baby|essential))?\b/,
     macOwner: /^arlo tech/i,
     service: /^_arlo-video\./i,
-    product: /^(vm[bc]|avd|abc)\d{4}/,
+    product: /^(vm[bc]\d{4}|avd[1-4]001|abc1000$)/,
   },
   {
     kind: 'camera',
@@ -54,9 +55,9 @@ export const homeCameras: DeviceFamily[] = [
     kind: 'camera',
     vendor: 'Xiaomi',
     product:
-      /^[a-z]+-(camera|cateye)-[a-z]+\d+|^(chuangmi|isa|mijia|mxiang)-camera|^(dafang|xiaofang)|\bmjsxj\d/,
+      /^(chuangmi|isa|mijia|mxiang|xiaomi|xiaovv|madv|loock)-(camera|cateye)|^(dafang|xiaofang)|\bmjsxj\d/,
   },
-  {kind: 'camera', vendor: 'Imilab', brand: /imilab/},
+  {kind: 'camera', vendor: 'Imilab', brand: /imilab/, macOwner: /imilab/i},
   {
     kind: 'camera',
     vendor: 'Yi',
@@ -92,7 +93,7 @@ export const homeCameras: DeviceFamily[] = [
     kind: 'camera',
     vendor: 'Instar',
     brand: /^instar\b/,
-    product: /^in-[5-9]\d{3}/,
+    product: /^in-[5-9]\d{3}-?(f?hd|full|2k)/,
   },
   {kind: 'camera', vendor: 'Wansview', brand: /wansview|galayou/},
   {kind: 'camera', vendor: 'Zmodo', brand: /zmodo|meshare/, macOwner: /zmodo/i},

@@ -63,12 +63,14 @@ export const homeDevices: DeviceFamily[] = [
   },
   {kind: 'tv', vendor: 'LG', product: /webos|^lg-?(smart-?)?tv/},
   {kind: 'tv', vendor: 'Sony', product: /bravia|^k[de]l?-\d\d[a-z]/},
+  {kind: 'tv', vendor: 'HDHomeRun', product: /hdhomerun/},
+  {kind: 'tv', vendor: 'TiVo', product: /\btivo\b/},
   {kind: 'tv', vendor: 'Panasonic', product: /\bviera/},
   {
     kind: 'tv',
     service: /^_(googlecast|androidtvremote2?)\.|:device:(dial|tvdevice)/i,
     product:
-      /hdhomerun|\b(tivo|directv|hopper|tablo|vizio|kodi|tvheadend|sky-?q|mi-?box|channels-dvr)\b|(smart|android)-?tv|\bsat>?ip/,
+      /\b(directv|hopper|tablo|vizio|kodi|tvheadend|sky-?q|opentv|fetch-?tv|mi-?box|channels-dvr)\b|(smart|android)-?tv|\bsat>?ip/,
     keyword: /\b(tv|television|stb)\b/,
   },
   {kind: 'speaker', service: /^_spotify-connect\./i},
@@ -80,7 +82,6 @@ export const homeDevices: DeviceFamily[] = [
     vendor: 'TP-Link',
     reply: /^tplink:.*(plug|bulb|switch|hub|robovac)/i,
     product: /^(hs|kp|kl|ks|ep)\d{2,3}\b|^(tapo-)?[pl][1-9]\d0m?$/,
-    ports: [[9999]],
   },
   {
     kind: 'smartHome',

@@ -76,7 +76,7 @@ export const officeDevices: DeviceFamily[] = [
     kind: 'router',
     vendor: 'Ubiquiti',
     reply: /^ubiquiti:(u6|u7|uap|udm|udr|usw|usg|er-)/i,
-    product: /^(unifi|uap|udm|usw)\b(?!-(video|protect))/,
+    product: /^(unifi|uap|udm|usw)\b/,
   },
   {
     kind: 'router',

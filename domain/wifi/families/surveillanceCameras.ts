@@ -57,7 +57,7 @@ export const surveillanceCameras: DeviceFamily[] = [
     macOwner: /hikvision/i,
     reply: /^sadp(?!:ds-(3e|3w|p))/i,
     service: /^_(cgi|psia)\._tcp/i,
-    banner: /^(app|dvrdvs|dnvrs)-webs/,
+    banner: /^(app|dvrdvs|dnvrs|interlogix)-webs/,
     product: /^i?ds-(2[cdt][a-z]?\d|[789]\d{3}[a-z]|i\d{3})/,
   },
   {
@@ -66,6 +66,7 @@ export const surveillanceCameras: DeviceFamily[] = [
     brand: /^axis(-communications.*)?$/,
     macOwner: /^axis communications/i,
     service: /^_axis-(video|nvr)\./i,
+    banner: /^linux\/[\d-]+axis\d/,
     product: /\baxis-([\da-f]{12}|[fmpqv]\d{2,4}|2\d{2,3})/,
   },
   {
@@ -120,7 +121,7 @@ export const surveillanceCameras: DeviceFamily[] = [
     brand: /provision-isr/,
     banner: /^tvt-rtsp|^nvms-?9000|^cross-web-server/,
   },
-  {kind: 'camera', vendor: 'AVTECH', banner: /\bavtech\//},
+  {kind: 'camera', vendor: 'AVTECH', banner: /^av-tech-av\d|\bavtech\//},
   {
     kind: 'camera',
     vendor: 'Jovision',
@@ -141,6 +142,9 @@ export const surveillanceCameras: DeviceFamily[] = [
     brand: /^night-?owl(-sp)?$/,
     macOwner: /^night owl/i,
   },
+  {kind: 'camera', vendor: 'EverFocus', brand: /everfocus/},
+  {kind: 'camera', vendor: 'IQinVision', brand: /iqinvision|\biqeye/},
+  {kind: 'camera', vendor: 'i-PRO', macOwner: /^i-pro co/i},
   {kind: 'camera', vendor: 'Trassir', brand: /trassir/},
   {kind: 'camera', vendor: 'Beward', brand: /\bbeward\b/, macOwner: /^beward/i},
   {kind: 'camera', vendor: 'Milesight', product: /^ms-[cn]\d{4}/},
@@ -148,20 +152,24 @@ export const surveillanceCameras: DeviceFamily[] = [
     kind: 'camera',
     vendor: 'Bosch',
     product: /\b(dinion|flexidome|autodome)\b/,
-    banner: /^vcs-videojet/,
+    banner: /^vcs-videojet|^use-'live'-as-user-name/,
   },
   {
     kind: 'camera',
     vendor: 'Panasonic',
-    product: /^(bl-c|bb-h[cg]m|wv-[a-z]{1,3}|kx-hnc)\d{2,4}/,
+    product: /^(bl-c|bb-h[cg]m|wv-[a-z]{1,3}|wj-n[dtvx]|kx-hnc)\d{2,4}/,
   },
   {
     kind: 'camera',
     vendor: 'Sony',
     product: /\bsnc-[a-z]{1,3}\d/,
-    banner: /^gen[56]th\//,
+    banner: /^gen[56]th\/|xarina/,
   },
-  {kind: 'camera', vendor: 'Canon', product: /\bvb-[chmrs]\d{2,3}/},
+  {
+    kind: 'camera',
+    vendor: 'Canon',
+    product: /\bvb-[chmrs]\d{2,3}|webview-livescope/,
+  },
   {kind: 'camera', vendor: 'ABUS', product: /\b(tvip|ppic|ipc[ab])\d{5}/},
   {
     kind: 'camera',
@@ -173,6 +181,6 @@ export const surveillanceCameras: DeviceFamily[] = [
     vendor: 'Ubiquiti',
     reply: /^ubiquiti:(uvc|aircam|unvr)/i,
     product:
-      /^uvc\b|\baircam|unifi-(video|protect)|^g[3-6]-(flex|instant|bullet|dome|turret)/,
+      /^uvc\b|\baircam|unifi-(video|protect|nvr)|^g[3-6]-(flex|instant|bullet|dome|turret)/,
   },
 ];
