@@ -1,20 +1,43 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {object, type InferType} from 'yup';
+import {array, number, type InferType} from 'yup';
 import {
-  accountSchema,
+  entitlementSchema,
   getAccessState,
   TRIAL_DURATION_MS,
   type AccessState,
   type Account,
+  type Entitlement,
 } from '../domain/access/accessState';
 import {createUuid} from '../domain/createUuid';
 import type {AppThunk, RootState} from './store';
 
-export const storedAccessSchema = object({
-  account: accountSchema.nullable().defined(),
+export const storedAccessSchema = entitlementSchema.shape({
+  aiAnalysisTimesMs: array(number().required()).required(),
 });
 
-const initialState: InferType<typeof storedAccessSchema> = {account: null};
+interface AccessSliceState extends InferType<typeof storedAccessSchema> {
+  /** Changing it makes the selectors that read the clock run again. */
+  updateTimeMs: number;
+  isAdShowing: boolean;
+  /** Subscription statuses are numbered, so that a stale one can be ignored. */
+  lastSequenceNumber: number;
+  appliedSequenceNumber: number;
+}
+
+const initialState: AccessSliceState = {
+  account: null,
+  passEndsAt: null,
+  lastPassDate: null,
+  proExpiresAt: null,
+  hasRenewalCheckFailed: false,
+  aiAnalysisTimesMs: [],
+  updateTimeMs: 0,
+  isAdShowing: false,
+  lastSequenceNumber: 0,
+  appliedSequenceNumber: 0,
+};
+
+type Pass = Pick<Entitlement, 'passEndsAt' | 'lastPassDate'>;
 
 export const accessSlice = createSlice({
   name: 'access',
@@ -23,10 +46,47 @@ export const accessSlice = createSlice({
     setAccount: (state, action: PayloadAction<Account>) => {
       state.account = action.payload;
     },
+    setUpdateTime: (state, action: PayloadAction<number>) => {
+      state.updateTimeMs = action.payload;
+    },
+    setAdShowing: (state, action: PayloadAction<boolean>) => {
+      state.isAdShowing = action.payload;
+    },
+    setPass: (state, action: PayloadAction<Pass>) => ({
+      ...state,
+      ...action.payload,
+    }),
+    setAiAnalysisTimes: (state, action: PayloadAction<number[]>) => {
+      state.aiAnalysisTimesMs = action.payload;
+    },
+    incrementSequenceNumber: state => {
+      state.lastSequenceNumber++;
+    },
+    setProExpiry: (
+      state,
+      {
+        payload,
+      }: PayloadAction<{proExpiresAt: string | null; sequenceNumber: number}>,
+    ) => {
+      if (payload.sequenceNumber > state.appliedSequenceNumber) {
+        state.appliedSequenceNumber = payload.sequenceNumber;
+        state.proExpiresAt = payload.proExpiresAt;
+        state.hasRenewalCheckFailed = false;
+      }
+    },
+    failRenewalCheck: state => {
+      state.hasRenewalCheckFailed = true;
+    },
   },
 });
 
 export const selectAccount = (state: RootState) => state.access.account;
+
+export const selectIsAdShowing = (state: RootState) => state.access.isAdShowing;
+
+/** True when Pro has lapsed only because the store could not be reached. */
+export const selectHasRenewalCheckFailed = (state: RootState) =>
+  state.access.hasRenewalCheckFailed;
 
 export const createAccount =
   (): AppThunk =>
@@ -41,7 +101,11 @@ export const createAccount =
     );
   };
 
+/** Also updates the screens, so that a refused start shows the gate at once. */
 export const readAccessState =
   (): AppThunk<AccessState> =>
-  (_dispatch, getState, {clock}) =>
-    getAccessState(getState().access, clock.getTimeMs());
+  (dispatch, getState, {clock}) => {
+    const timeMs = clock.getTimeMs();
+    dispatch(accessSlice.actions.setUpdateTime(timeMs));
+    return getAccessState(getState().access, timeMs);
+  };
