@@ -42,6 +42,7 @@ export const fixedColors = {
   activeTab: darkTheme.accent,
   onActiveTab: darkTheme.onAccent,
   inactiveTab: '#8F9BAD',
+  inactiveTrack: '#6B778A',
   annotation: '#FF3B45',
   annotationLabel: '#D81E2A',
   accentFill: lightTheme.accent,

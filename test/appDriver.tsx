@@ -1,7 +1,7 @@
 // Drives the whole app, with the real navigation adapter, on react-native-navigation's mock.
 import {
   act,
-  cleanup,
+  cleanupAsync,
   fireEvent,
   render,
   screen,
@@ -66,7 +66,7 @@ export const launchApp = async (
   phone,
   createOverrides = _navigator => ({}),
 ) => {
-  cleanup();
+  await cleanupAsync();
   mockNativeComponents();
   const navigator = createNavigator();
   const services = {...phone, navigator, ...createOverrides(navigator)};

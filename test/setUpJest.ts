@@ -18,3 +18,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 
 // react-native-navigation's mock calls a deprecated function of remx, which warns in every suite.
 jest.mock('remx/dist/utils/console', () => ({warnOnceWithCode: () => {}}));
+
+// Metro bundles this source. In the precompiled copy that Jest resolves, the worklets plugin misses the gesture callbacks.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual(
+    'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  ),
+);

@@ -24,6 +24,7 @@ interface ListRowProps extends AccessibilityProps {
   /** Replaces the chevron of a pressable row. */
   trailing?: ReactNode;
   onPress?: () => void;
+  disabled?: boolean;
 }
 
 export const ListRow = ({

@@ -1,5 +1,4 @@
-import {Switch, View} from 'react-native';
-import {fixedColors, useTheme} from '../../helpers/theme';
+import {SwitchIndicator} from '../controls/SwitchIndicator';
 import {ListRow} from './ListRow';
 
 interface SwitchRowProps {
@@ -15,24 +14,13 @@ export const SwitchRow = ({
   description,
   value,
   onChange,
-}: SwitchRowProps) => {
-  const theme = useTheme();
-  return (
-    <ListRow
-      role="switch"
-      aria-checked={value}
-      title={title}
-      lines={description === undefined ? [] : [description]}
-      onPress={() => onChange(!value)}
-      trailing={
-        <View aria-hidden pointerEvents="none">
-          <Switch
-            value={value}
-            trackColor={{false: fixedColors.inactiveTab, true: theme.accent}}
-            thumbColor={fixedColors.onFill}
-          />
-        </View>
-      }
-    />
-  );
-};
+}: SwitchRowProps) => (
+  <ListRow
+    role="switch"
+    aria-checked={value}
+    title={title}
+    lines={description === undefined ? [] : [description]}
+    onPress={() => onChange(!value)}
+    trailing={<SwitchIndicator isOn={value} />}
+  />
+);

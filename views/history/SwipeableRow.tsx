@@ -15,7 +15,7 @@ interface SwipeableRowProps {
   onShare(): void;
   onDelete(): void;
   /** Receives the props that offer both actions to a screen reader. */
-  renderRow(accessibilityProps: AccessibilityProps): ReactNode;
+  renderRow(rowProps: AccessibilityProps & {disabled: boolean}): ReactNode;
 }
 
 export const SwipeableRow = ({
@@ -83,23 +83,19 @@ export const SwipeableRow = ({
       onSwipeableOpenStartDrag={() => setOpenRecordId(recordId)}
       onSwipeableWillClose={() => setOpenRecordId(null)}
       childrenContainerStyle={styles.row}>
-      {/* A tap on an open row closes it instead of opening the record. */}
-      <View style={isOpen && styles.inactive}>
-        {renderRow({
-          accessibilityActions: actions.map(({name, label}) => ({name, label})),
-          onAccessibilityAction: ({nativeEvent}) =>
-            actions
-              .find(({name}) => name === nativeEvent.actionName)
-              ?.onPress(),
-        })}
-      </View>
+      {renderRow({
+        // A tap on an open row closes it instead of opening the record.
+        disabled: isOpen,
+        accessibilityActions: actions.map(({name, label}) => ({name, label})),
+        onAccessibilityAction: ({nativeEvent}) =>
+          actions.find(({name}) => name === nativeEvent.actionName)?.onPress(),
+      })}
     </ReanimatedSwipeable>
   );
 };
 
 const useStyles = createStylesHook(theme => ({
   row: {backgroundColor: theme.surface},
-  inactive: {pointerEvents: 'none'},
   actions: {flexDirection: 'row'},
   action: {width: 72, alignItems: 'center', justifyContent: 'center', gap: 4},
   actionLabel: {color: fixedColors.onFill},

@@ -1,0 +1,36 @@
+import {fireEvent} from '@testing-library/react-native';
+import {
+  advanceTime,
+  createTrialPhone,
+  getScreen,
+  launchApp,
+  pressButton,
+  selectTab,
+} from '../appDriver';
+
+beforeEach(async () => launchApp(await createTrialPhone()));
+
+test('every tab can be selected, and the first one again', async () => {
+  for (const name of ['Bluetooth', 'Camera', 'Magnetic', 'History', 'Wi-Fi']) {
+    await selectTab(name);
+    expect(getScreen().getByRole('tab', {name})).toBeSelected();
+  }
+});
+
+test('Back returns to the tab from which a screen was opened', async () => {
+  await selectTab('History');
+  await pressButton('Settings');
+  await pressButton('Back');
+
+  expect(getScreen().getByRole('tab', {name: 'History'})).toBeSelected();
+});
+
+test('a double tap opens a screen once', async () => {
+  const settingsButton = getScreen().getByRole('button', {name: 'Settings'});
+  fireEvent.press(settingsButton);
+  fireEvent.press(settingsButton);
+  await advanceTime(50);
+  await pressButton('Back');
+
+  expect(getScreen().getByRole('tab', {name: 'Wi-Fi'})).toBeSelected();
+});
