@@ -33,3 +33,6 @@ export const getBoxCenter = ({x, y, w, h}: AiBox) => ({
   x: x + w / 2,
   y: y + h / 2,
 });
+
+export const createMarkers = (points: {x: number; y: number}[]): Marker[] =>
+  points.map(({x, y}, position) => ({x, y, index: position + 1}));

@@ -92,3 +92,14 @@ export const getGridCellCenter = (cellIndex: number): Point => ({
   x: ((cellIndex % 3) + 0.5) / 3,
   y: (Math.floor(cellIndex / 3) + 0.5) / 3,
 });
+
+/** Converts fractions of the live preview to fractions of the frame that it shows cropped. */
+export const toFramePoint = (
+  previewPoint: Point,
+  viewport: Rect,
+  frameSize: ImageSize,
+): Point =>
+  toPhotoPoint(
+    toViewPoint(previewPoint, viewport),
+    getCoverRect(frameSize, viewport),
+  );
