@@ -4,6 +4,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type {RoomCheck} from '../domain/room-check/roomCheck';
+import {compareNewestFirst} from '../domain/scans/history';
 import type {ScanSummary} from '../domain/scans/scan';
 import {selectScanSummaries} from './scans';
 import type {RootState} from './store';
@@ -68,8 +69,7 @@ export const roomChecksSlice = createSlice({
 /** Every readable room check, newest first. */
 export const selectRoomChecks = createSelector(
   (state: RootState) => state.roomChecks.byId,
-  byId =>
-    Object.values(byId).sort((a, b) => (a.startedAt < b.startedAt ? 1 : -1)),
+  byId => Object.values(byId).sort(compareNewestFirst),
 );
 
 export const selectRoomCheck = (

@@ -29,7 +29,6 @@ export const messages = {
   describeFlaggedSteps: (count: number) =>
     `${formatCount(count, 'step')} flagged`,
   describeScanCount: (count: number) => formatCount(count, 'scan'),
-  describeWorstScan: (count: number) => `in one of ${count} scans`,
   statuses: {
     noticed: 'Noticed something',
     nothingNoticed: 'Nothing noticed',
@@ -54,9 +53,7 @@ export const messages = {
     label: 'Your note',
     placeholder: 'What you noticed, where it is, and where it points',
   },
-  unsaved: {
-    title: 'This room check is not saved',
-  },
+  unsavedTitle: 'This room check is not saved',
   unavailable: {
     title: 'This room check can’t be opened',
     text: 'It was deleted, or its saved data is damaged. Your scans are not affected.',

@@ -37,8 +37,26 @@ const answerStatuses: Record<StepAnswer, StepStatus> = {
   skipped: 'skipped',
 };
 
-export const isFlagged = (status: StepStatus): boolean =>
-  status === 'cameraEvidence' || status === 'unexplained';
+export const summaryGroups = [
+  'flagged',
+  'inconclusive',
+  'unchecked',
+  'checked',
+] as const;
+
+export type SummaryGroup = (typeof summaryGroups)[number];
+
+const groupsByStatus: Record<StepStatus, SummaryGroup> = {
+  cameraEvidence: 'flagged',
+  unexplained: 'flagged',
+  inconclusive: 'inconclusive',
+  skipped: 'unchecked',
+  pending: 'unchecked',
+  nothingFlagged: 'checked',
+};
+
+export const getGroupSteps = (steps: Step[], group: SummaryGroup): Step[] =>
+  steps.filter(({status}) => groupsByStatus[status] === group);
 
 const getStepStatus = (
   answer: StepAnswer | undefined,
@@ -84,10 +102,16 @@ export const getProgress = (
     nextStepId: pendingSteps[0]?.id ?? null,
     requiredCount: requiredSteps.length,
     settledCount: requiredSteps.length - pendingSteps.length,
-    flaggedCount: steps.filter(({status}) => isFlagged(status)).length,
+    flaggedCount: getGroupSteps(steps, 'flagged').length,
     verdict: getOverallVerdict(steps),
   };
 };
+
+/** The scan that gives a tool step its status: of those with that verdict, the one with most flags. */
+export const findDecisiveScan = ({status, scans}: Step) =>
+  scans
+    .filter(scan => getVerdict(scan) === status)
+    .sort((a, b) => b.flagCount - a.flagCount)[0];
 
 /** After this long the traveller is probably in another room. */
 const RESUME_WINDOW_MS = 12 * 60 * 60 * 1000;

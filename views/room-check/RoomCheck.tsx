@@ -1,6 +1,54 @@
+import {useState} from 'react';
+import {IconButton} from '../../components/controls/IconButton';
+import {DeleteRoomCheckDialog} from '../../components/room-check/DeleteRoomCheckDialog';
+import {RoomCheckUnavailable} from '../../components/room-check/RoomCheckUnavailable';
 import {Screen} from '../../components/screen/Screen';
+import {formatShortTime} from '../../helpers/format';
+import {useServices} from '../../helpers/services';
 import type {ScreenParams} from '../../services/Navigator';
+import {selectRoomCheck} from '../../store/roomChecks';
+import {useAppSelector} from '../../store/store';
+import {messages} from './messages';
+import {RoomCheckContent} from './RoomCheckContent';
 
-export const RoomCheck = (_params: ScreenParams['RoomCheck']) => (
-  <Screen title="RoomCheck" />
-);
+export const RoomCheck = ({roomCheckId}: ScreenParams['RoomCheck']) => {
+  const {navigator} = useServices();
+  const roomCheck = useAppSelector(state =>
+    selectRoomCheck(state, roomCheckId),
+  );
+  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const [isClosing, setIsClosing] = useState(false);
+
+  if (roomCheck === undefined) {
+    return (
+      <Screen title={messages.title}>
+        {!isClosing && <RoomCheckUnavailable />}
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={messages.title}
+      subtitle={formatShortTime(roomCheck)}
+      actions={
+        <IconButton
+          icon="trash"
+          label={messages.delete}
+          onPress={() => setIsConfirmingDeletion(true)}
+        />
+      }>
+      <RoomCheckContent roomCheck={roomCheck} />
+      {isConfirmingDeletion && (
+        <DeleteRoomCheckDialog
+          roomCheck={roomCheck}
+          onClose={() => setIsConfirmingDeletion(false)}
+          onDeleted={() => {
+            setIsClosing(true);
+            navigator.pop();
+          }}
+        />
+      )}
+    </Screen>
+  );
+};

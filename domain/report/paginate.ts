@@ -1,0 +1,47 @@
+export interface MeasuredBlock {
+  height: number;
+  /** A heading is never the last block of a page. */
+  isHeading: boolean;
+}
+
+export interface PlacedBlock<Block> {
+  block: Block;
+  /** Below 1 for a block that would not fit on an empty page. */
+  scale: number;
+}
+
+/** Joins each heading, or run of headings, to the block after it. */
+const groupInseparableBlocks = <Block extends MeasuredBlock>(
+  blocks: Block[],
+): Block[][] => {
+  const groups: Block[][] = [];
+  for (const block of blocks) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.at(-1)?.isHeading) {
+      lastGroup.push(block);
+    } else {
+      groups.push([block]);
+    }
+  }
+  return groups;
+};
+
+/** Fills pages of `pageHeight` in order, without cutting a block. */
+export const paginate = <Block extends MeasuredBlock>(
+  blocks: Block[],
+  pageHeight: number,
+): PlacedBlock<Block>[][] => {
+  const pages: PlacedBlock<Block>[][] = [];
+  let remainingHeight = 0;
+  for (const group of groupInseparableBlocks(blocks)) {
+    const groupHeight = group.reduce((sum, {height}) => sum + height, 0);
+    if (pages.length === 0 || groupHeight > remainingHeight) {
+      pages.push([]);
+      remainingHeight = pageHeight;
+    }
+    const scale = Math.min(1, pageHeight / groupHeight);
+    pages.at(-1)?.push(...group.map(block => ({block, scale})));
+    remainingHeight = Math.max(0, remainingHeight - groupHeight);
+  }
+  return pages;
+};
