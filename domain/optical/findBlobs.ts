@@ -1,3 +1,4 @@
+import {findPeaks} from './findPeaks';
 import type {LuminanceImage} from './luminanceImage';
 import {
   getCircleLuminance,
@@ -8,7 +9,6 @@ import {
 
 /** A small, round area that is brighter than its surroundings. */
 export interface Blob extends PixelPoint {
-  /** Where the luminance has fallen by half of `contrast`. */
   radiusPx: number;
   /** The peak luminance minus that of the surroundings. */
   contrast: number;
@@ -16,68 +16,18 @@ export interface Blob extends PixelPoint {
 }
 
 const MAX_RAY_LENGTH_PX = 12;
+const SATURATED_LUMINANCE = 248;
+/** A blob ends where the luminance has fallen by this share of its contrast. */
+const OUTLINE_CONTRAST_SHARE = 0.4;
 const MAX_ASPECT_RATIO = 2;
 /** The smallest circle fits inside the dark glass around a pinhole's glint. */
-const BACKGROUND_RADII_PX = [3, 4, 6, 10];
-/** The top of a broad glare is as wide as any circle drawn on it. */
-const MAX_RADIUS_SHARE = 0.7;
-const PEAK_TEST_DISTANCES_PX = [3, 5, 9];
-/** Bounds the time on frames full of texture. */
-const MAX_PEAK_COUNT = 600;
+const BACKGROUND_RADII_PX = [3, 4, 5, 7, 11];
+/**
+ * Of the background radius. The top of a broad glare is a paraboloid, whose
+ * outline is at √0.4 = 0.63 of any circle drawn on it.
+ */
+const MAX_RADIUS_SHARE = 0.58;
 const RAY_DIRECTIONS = listUnitVectors(8);
-
-/** How far the pixel at `index` is above the second brightest of four around it. */
-const getProminence = (
-  {width, pixels}: LuminanceImage,
-  index: number,
-  distancePx: number,
-) => {
-  const luminance = pixels[index] ?? 0;
-  const left = pixels[index - distancePx] ?? 0;
-  const right = pixels[index + distancePx] ?? 0;
-  const above = pixels[index - distancePx * width] ?? 0;
-  const below = pixels[index + distancePx * width] ?? 0;
-  return (
-    luminance -
-    Math.max(
-      Math.min(left, right),
-      Math.min(above, below),
-      Math.min(Math.max(left, right), Math.max(above, below)),
-    )
-  );
-};
-
-/** The only pass over every pixel; most fail its first or second comparison. */
-const findPeaks = (image: LuminanceImage, minContrast: number) => {
-  const {width, height, pixels} = image;
-  const peaks: (PixelPoint & {prominence: number})[] = [];
-  for (let y = 1; y < height - 1; y++) {
-    for (let x = 1, index = y * width + 1; x < width - 1; x++, index++) {
-      const luminance = pixels[index] ?? 0;
-      if (
-        luminance >= minContrast &&
-        luminance > (pixels[index - 1] ?? 0) &&
-        luminance >= (pixels[index + 1] ?? 0) &&
-        luminance > (pixels[index - width] ?? 0) &&
-        luminance >= (pixels[index + width] ?? 0)
-      ) {
-        let prominence = 0;
-        for (const distancePx of PEAK_TEST_DISTANCES_PX) {
-          prominence = Math.max(
-            prominence,
-            getProminence(image, index, distancePx),
-          );
-        }
-        if (prominence >= minContrast) {
-          peaks.push({x, y, prominence});
-        }
-      }
-    }
-  }
-  return peaks
-    .sort((a, b) => b.prominence - a.prominence)
-    .slice(0, MAX_PEAK_COUNT);
-};
 
 /** The distance along `direction` at which the luminance falls below `level`. */
 const measureRay = (
@@ -134,6 +84,24 @@ const measureOutline = (
   };
 };
 
+const roundPoint = ({x, y}: PixelPoint) => ({
+  x: Math.round(x),
+  y: Math.round(y),
+});
+
+/** `findPeaks` meets a saturated blob at its top left edge. */
+const centerOnPlateau = (image: LuminanceImage, peak: PixelPoint) => {
+  if (getLuminance(image, peak.x, peak.y) < SATURATED_LUMINANCE) {
+    return peak;
+  }
+  const {center, maxRadiusPx} = measureOutline(
+    image,
+    peak,
+    SATURATED_LUMINANCE,
+  );
+  return maxRadiusPx === Infinity ? peak : roundPoint(center);
+};
+
 const measureBlob = (
   image: LuminanceImage,
   peak: PixelPoint,
@@ -146,16 +114,13 @@ const measureBlob = (
   if (contrast < minContrast) {
     return null;
   }
-  const level = peakLuminance - contrast / 2;
-  // The peak of a saturated blob is on its edge, so its centre is found first.
+  const level = peakLuminance - OUTLINE_CONTRAST_SHARE * contrast;
+  // Noise moves the peak off the centre, so a second pass starts from there.
   const estimate = measureOutline(image, peak, level);
   if (estimate.maxRadiusPx === Infinity) {
     return null;
   }
-  const origin = {
-    x: Math.round(estimate.center.x),
-    y: Math.round(estimate.center.y),
-  };
+  const origin = roundPoint(estimate.center);
   const {center, minRadiusPx, maxRadiusPx} = measureOutline(
     image,
     origin,
@@ -175,8 +140,10 @@ const measureBlob = (
 
 /** A blob is returned once for each peak and background radius that shows it. */
 export const findBlobs = (image: LuminanceImage, minContrast: number): Blob[] =>
-  findPeaks(image, minContrast).flatMap(peak =>
-    BACKGROUND_RADII_PX.flatMap(
-      radiusPx => measureBlob(image, peak, radiusPx, minContrast) ?? [],
-    ),
-  );
+  findPeaks(image, minContrast)
+    .map(peak => centerOnPlateau(image, peak))
+    .flatMap(peak =>
+      BACKGROUND_RADII_PX.flatMap(
+        radiusPx => measureBlob(image, peak, radiusPx, minContrast) ?? [],
+      ),
+    );

@@ -26,6 +26,8 @@ const UNVERIFIED_PENALTY: Penalty = {base: 45, clutterWeight: 1.3};
 
 /** A mirror image of the torch is brighter than most white surfaces. */
 const MAX_DIFFUSE_LUMINANCE = 200;
+/** Rejects a single noisy pixel on top of a broad glare. */
+const MIN_SPOT_CONTRAST = 8;
 const MIN_VERIFIABLE_LUMINANCE = 10;
 /** The share of a blob's contrast that the torch-off frame may account for. */
 const MAX_EXPLAINED_SHARE = 0.4;
@@ -105,7 +107,10 @@ export const scoreAlignedBlob = (
 ): number => {
   const torchOffPosition = alignment(blob);
   const spotOn = measureSpot(torchOn, blob, blob, 0);
-  if (spotOn.contrast === 0 || !isInside(torchOff, torchOffPosition)) {
+  if (
+    spotOn.contrast < MIN_SPOT_CONTRAST ||
+    !isInside(torchOff, torchOffPosition)
+  ) {
     return 0;
   }
   const spotOff = measureSpot(
@@ -140,5 +145,9 @@ export const scoreUnalignedBlob = (
       Math.hypot(x - blob.x, y - blob.y) <= MAX_SHAKE_PX &&
       contrast > MAX_EXPLAINED_SHARE * blob.contrast,
   );
-  return isLightSource ? 0 : computeScore(torchOn, blob, 0, UNVERIFIED_PENALTY);
+  const isNoise =
+    measureSpot(torchOn, blob, blob, 0).contrast < MIN_SPOT_CONTRAST;
+  return isLightSource || isNoise
+    ? 0
+    : computeScore(torchOn, blob, 0, UNVERIFIED_PENALTY);
 };
