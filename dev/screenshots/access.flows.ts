@@ -36,6 +36,8 @@ export const flows: ScreenshotFlow[] = [
     run: async (page, takeScreenshot) => {
       await waitForText(page, 'Go Pro');
       await takeScreenshot('gate');
+      await selectTab(page, 'Camera');
+      await takeScreenshot('gate-camera');
       await selectTab(page, 'History');
       await takeScreenshot('banner-history');
       await pressButton(page, 'Settings');

@@ -1,9 +1,11 @@
 import {LoadingIndicator} from '../../components/LoadingIndicator';
 import {Screen} from '../../components/screen/Screen';
+import {ScrollBody} from '../../components/screen/ScrollBody';
 import {useAccessState} from '../../helpers/useAccessState';
 import type {ScreenParams} from '../../services/Navigator';
 import {ActiveSubscription} from './ActiveSubscription';
 import {messages} from './messages';
+import {PaywallHeader} from './PaywallHeader';
 import {PlanOffer} from './PlanOffer';
 import {StoreUnavailable} from './StoreUnavailable';
 import {useCheckout} from './useCheckout';
@@ -23,7 +25,12 @@ export const Paywall = (_params: ScreenParams['Paywall']) => {
       );
     }
     if (plans === 'loading') {
-      return <LoadingIndicator />;
+      return (
+        <ScrollBody>
+          <PaywallHeader />
+          <LoadingIndicator />
+        </ScrollBody>
+      );
     }
     if (plans === 'unavailable') {
       return <StoreUnavailable checkout={checkout} onRetry={loadPlans} />;

@@ -1,19 +1,14 @@
 import {useState} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {ProBenefits} from '../../components/access/ProBenefits';
-import {AppText} from '../../components/AppText';
+import {StyleSheet, View} from 'react-native';
 import {ScrollBody} from '../../components/screen/ScrollBody';
 import type {Plan, PlanPeriod} from '../../services/Billing';
 import {messages} from './messages';
+import {PaywallHeader} from './PaywallHeader';
 import {PlanOption} from './PlanOption';
 import {PurchaseActions} from './PurchaseActions';
 import {StatusLine} from './StatusLine';
 import type {Checkout} from './useCheckout';
-
-/** Below this height the headline and the plans' descriptions would push a plan out of view. */
-const MIN_REGULAR_HEIGHT = 760;
-/** Above this text size, fixed actions would cover most of the screen. */
-const MAX_FIXED_FOOTER_FONT_SCALE = 1.3;
+import {usePaywallLayout} from './usePaywallLayout';
 
 export const PlanOffer = ({
   plans,
@@ -22,9 +17,7 @@ export const PlanOffer = ({
   plans: Plan[];
   checkout: Checkout;
 }) => {
-  const {height, fontScale} = useWindowDimensions();
-  const isCompact = height < MIN_REGULAR_HEIGHT;
-  const hasFixedFooter = fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
+  const {isCompact, hasFixedFooter} = usePaywallLayout();
   const [period, setPeriod] = useState<PlanPeriod>('month');
   // The store omits a plan that is not on sale.
   const selectedPlan = plans.find(plan => plan.period === period) ?? plans[0];
@@ -34,16 +27,7 @@ export const PlanOffer = ({
 
   return (
     <ScrollBody footer={hasFixedFooter && actions}>
-      {!isCompact && (
-        <AppText
-          role="heading"
-          variant="display"
-          maxFontSizeMultiplier={1.4}
-          style={styles.headline}>
-          {messages.headline}
-        </AppText>
-      )}
-      <ProBenefits isCompact={isCompact} />
+      <PaywallHeader />
       <View
         role="radiogroup"
         aria-label={messages.planGroup}
@@ -66,7 +50,6 @@ export const PlanOffer = ({
 };
 
 const styles = StyleSheet.create({
-  headline: {marginTop: 8},
   plans: {marginTop: 14, gap: 12},
   compactPlans: {gap: 8},
 });

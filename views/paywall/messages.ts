@@ -42,7 +42,7 @@ export const messages = {
     `Subscribe for ${price} a ${period}`,
   purchasing: 'Waiting for the store…',
   describeRenewal: ({period}: Plan) =>
-    `Charged now. Renews every ${period} until you cancel in your store account.`,
+    `Charged today, and renews every ${period}\nuntil you cancel in your store account.`,
   restore: 'Restore',
   terms: 'Terms',
   privacy: 'Privacy',

@@ -43,7 +43,7 @@ export const Promotion = ({onClose}: ScreenParams['Promotion']) => {
                 role="heading"
                 variant="display"
                 isCentered
-                maxFontSizeMultiplier={1.4}>
+                maxFontSizeMultiplier={1.2}>
                 {messages.headline}
               </AppText>
             </View>
