@@ -1,0 +1,68 @@
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Gauge} from '../../components/charts/Gauge';
+import {
+  describeDeviation,
+  formatUt,
+} from '../../components/results/magnetic/messages';
+import type {MagneticMonitor} from '../../domain/magnetic/MagneticMonitor';
+import {joinWithDots} from '../../helpers/format';
+import {messages} from './messages';
+import {useReading} from './useReading';
+
+const statusColors = {
+  calibrating: 'text',
+  measuring: 'textSecondary',
+  spiking: 'danger',
+  noSignal: 'warning',
+} as const;
+
+/** Half full at the threshold, and never quite full, so that a stronger field still shows. */
+const getFieldFraction = (deviationUt: number, thresholdUt: number) =>
+  Math.abs(deviationUt) / (Math.abs(deviationUt) + thresholdUt);
+
+export const FieldGauge = ({monitor}: {monitor: MagneticMonitor}) => {
+  const {height} = useWindowDimensions();
+  const {status, samples, baselineUt, calibrationFraction} = useReading(
+    monitor,
+    reading => reading,
+  );
+  const magnitudeUt =
+    status === 'noSignal' ? undefined : samples.at(-1)?.magnitudeUt;
+  const isCalibrated = magnitudeUt !== undefined && baselineUt !== null;
+  const fraction = isCalibrated
+    ? getFieldFraction(
+        magnitudeUt - baselineUt,
+        monitor.settings.spikeThresholdUt,
+      )
+    : calibrationFraction;
+
+  return (
+    <View style={styles.container}>
+      <Gauge
+        size={Math.min(260, height * 0.29)}
+        fraction={status === 'noSignal' ? 0 : fraction}
+        color={status === 'spiking' ? 'danger' : 'accent'}
+        value={magnitudeUt === undefined ? null : formatUt(magnitudeUt)}
+        unit={messages.unit}
+      />
+      <AppText
+        variant="label"
+        color={statusColors[status]}
+        isBold
+        isCentered
+        isTabular>
+        {joinWithDots([
+          messages.statuses[status],
+          status === 'spiking' &&
+            isCalibrated &&
+            describeDeviation(magnitudeUt, baselineUt),
+        ])}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {flexGrow: 1, justifyContent: 'center', gap: 6},
+});
