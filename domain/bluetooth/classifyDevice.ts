@@ -10,12 +10,11 @@ export type DeviceIdentity = Pick<
   'name' | 'manufacturerId' | 'vendor' | 'kind' | 'flag' | 'evidence'
 >;
 
-const signatures = [...cameraSignatures, ...consumerSignatures];
-
 const isCameraKind = (kind: BleDeviceKind) =>
   cameraKinds.some(cameraKind => cameraKind === kind);
 
 const findSignature = (
+  signatures: Signature[],
   profile: DeviceProfile,
   name: string | null,
 ): Signature | undefined => {
@@ -29,7 +28,6 @@ const findSignature = (
   );
 };
 
-/** A product's signature takes precedence over what its company usually makes. */
 export const classifyDevice = (profile: DeviceProfile): DeviceIdentity => {
   const name = profile.getName();
   const companyIds = profile.getCompanyIds();
@@ -37,7 +35,12 @@ export const classifyDevice = (profile: DeviceProfile): DeviceIdentity => {
     companyIds.find(id => id in companies) ?? companyIds[0] ?? null;
   const [companyName = null, companyKind = 'other'] =
     (manufacturerId === null ? undefined : companies[manufacturerId]) ?? [];
-  const signature = findSignature(profile, name);
+  // A camera maker's product stays a camera when its owner names it "Lamp".
+  const signature =
+    findSignature(cameraSignatures, profile, name) ??
+    (isCameraKind(companyKind)
+      ? undefined
+      : findSignature(consumerSignatures, profile, name));
   const kind = signature?.kind ?? companyKind;
   // Every iBeacon carries Apple's identifier, whoever made it.
   const vendor =

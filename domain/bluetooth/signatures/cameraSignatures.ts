@@ -3,7 +3,7 @@ import {createSignatures} from './signature';
 /** Products that share a word, a service or a maker with a camera. */
 const lookalikeNames = createSignatures('name', [
   [
-    /\b(remote|shutter|gimbal|tripod|selfie|stabili[sz]er|mic)(\b|\d)/,
+    /\b(remote|shutter|gimbal|tripod|selfie|stabili[sz]er|mic)(\b|\d)(?!.*cam)/,
     'accessory',
   ],
   [
@@ -22,14 +22,14 @@ const lookalikeNames = createSignatures('name', [
   [/airpods/, 'audio', 'Apple'],
   [/buds|headphone|headset/, 'audio'],
   [/(apple|galaxy|pixel) watch/, 'wearable'],
-  [/\b(galaxy|pixel)\b(?! ?(fit|ring|smart ?tag))/, 'phone'],
+  [/\b(galaxy|pixel)\b(?! ?(fit|ring|smart ?tag)|.*cam)/, 'phone'],
 ]);
 
 const cameraPayloads = createSignatures('payload', [
   // Sony's product category 3; headphones and televisions use others.
   [/^2d010300/, 'camera', 'Sony'],
-  // DJI's model numbers of the Osmo Action, 360, Nano and Pocket.
-  [/^aa08(06|1[0245789]|2[01])00/, 'actionCamera', 'DJI'],
+  // DJI's model numbers of the Osmo Action, 360, Nano and Pocket, after its current or former identifier.
+  [/^(aa08|c0e5)(06|82|1[0245789]|2[01])00/, 'actionCamera', 'DJI'],
   // "META_RB" in ASCII.
   [/^(8e05|ab01)4d4554415f5242/, 'cameraGlasses', 'Meta'],
 ]);
@@ -58,7 +58,7 @@ const cameraServices = createSignatures('service', [
 const portableCameraNames = createSignatures('name', [
   [/gopro|^hero ?\d{1,2} (black|silver|white)/, 'actionCamera', 'GoPro'],
   [
-    /insta ?360|^(one (x2?|rs?)|x[345]( air)?|go (2|3s?|ultra)|ace( pro)?( 2)?) [0-9a-z]{6}$/,
+    /insta ?360|^(one (x2?|rs?)|x[345]( air)?|go (2|3s?|ultra)|ace( pro)?( 2)?) (?=.*\d)[0-9a-z]{6}$/,
     'actionCamera',
     'Insta360',
   ],
@@ -71,7 +71,7 @@ const portableCameraNames = createSignatures('name', [
     /^dji ?(mavic|mini|air|avata|neo|flip)|\bmavic|hoverair|skydio|\banafi/,
     'camera',
   ],
-  [/\bvirb/, 'actionCamera', 'Garmin'],
+  [/\bvirb|\brct ?7\d\d/, 'actionCamera', 'Garmin'],
   [/akaso|sjcam|action ?cam|qoocam|^yi ?4k|^xiaoyi|gear 360/, 'actionCamera'],
   [/^(ilce|ilme|ilca|dsc|fdr|hdr) [a-z]*\d|^zv (e\d|1)/, 'camera', 'Sony'],
   [/^(canon ?)?eos ?(r|m\d|\d|kiss|rebel)|powershot/, 'camera', 'Canon'],
@@ -125,7 +125,7 @@ const fixedCameraNames = createSignatures('name', [
   [/^(uvc )g\d|^g[3-6] (instant|doorbell)/, 'camera', 'Ubiquiti'],
   [/hikvision|^ds 2c[dv]/, 'camera', 'Hikvision'],
   [
-    /dahua|ezviz|reolink|amcrest|foscam|\bimou\b|lorex|verkada|wansview|vstarcam|\bnanit\b|furbo|petcube|\bchuangmi\.camera/,
+    /dahua|ezviz|reolink|amcrest|foscam|\bimou\b|lorex|verkada|^flock\b|wansview|vstarcam|\bnanit\b|furbo|petcube/,
     'camera',
   ],
   // The apps and set-up names of unbranded camera modules.
