@@ -32,6 +32,7 @@ describe('families', () => {
     ['D-Link', {banner: 'DCS-5020L'}],
     ['Dahua', {reply: 'dahua'}],
     ['eufy', {hostname: 'eufyCam-2C'}],
+    ['Espressif', {banner: 'index_ov2640.html'}],
     ['Ezviz', {ports: [9010, 9020]}],
     ['Foscam', {banner: 'Netwave IP Camera'}],
     ['Google Nest', {hostname: 'Nest-Cam-indoor'}],

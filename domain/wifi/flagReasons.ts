@@ -1,20 +1,11 @@
 import {isConclusive, type FamilyMatch} from './families/matchFamilies';
 import type {Host} from './host';
-import type {FlagReason, FlagReasonType} from './networkDevice';
+import {
+  flagReasonTypes,
+  type FlagReason,
+  type FlagReasonType,
+} from './networkDevice';
 import {streamPorts} from './ports';
-
-const typesByStrength: FlagReasonType[] = [
-  'onvifReply',
-  'ppppReply',
-  'vendorDiscoveryReply',
-  'cameraService',
-  'cameraBanner',
-  'cameraName',
-  'cameraVendor',
-  'rtspServer',
-  'cameraPort',
-  'streamPort',
-];
 
 const typesByProtocol: Partial<Record<string, FlagReasonType>> = {
   onvif: 'onvifReply',
@@ -73,7 +64,7 @@ export const getFlagReasons = (
     ...getImpliedBrandReasons(cameraMatches),
     ...getStreamReasons(host, openPorts),
   ];
-  return typesByStrength.flatMap(
+  return flagReasonTypes.flatMap(
     type => reasons.find(reason => reason.type === type) ?? [],
   );
 };

@@ -19,14 +19,8 @@ export const deviceKinds = [
 
 export type DeviceKind = (typeof deviceKinds)[number];
 
-/** Why a device is flagged. The comment on each type describes its `detail`. */
+/** Why a device is flagged, strongest first. Each comment describes the `detail`. */
 export const flagReasonTypes = [
-  /** The port, which is open but did not answer RTSP. */
-  'streamPort',
-  /** The port, which answered RTSP. */
-  'rtspServer',
-  /** The port, which only cameras use. */
-  'cameraPort',
   /** The model, or null. */
   'onvifReply',
   /** The UID prefix, or null. */
@@ -41,6 +35,12 @@ export const flagReasonTypes = [
   'cameraName',
   /** The camera maker. */
   'cameraVendor',
+  /** The port, which answered RTSP. */
+  'rtspServer',
+  /** The port, which only cameras use. */
+  'cameraPort',
+  /** The port, which is open but did not answer RTSP. */
+  'streamPort',
 ] as const;
 
 export type FlagReasonType = (typeof flagReasonTypes)[number];

@@ -18,6 +18,11 @@ export const sampleConnection = {
 
 const CROWDED_HOST_COUNT = 250;
 
+const subnetIps = Array.from(
+  {length: 254},
+  (_, index) => `192.168.1.${index + 1}`,
+);
+
 export const router: FakeHost = {
   ip: '192.168.1.1',
   servesDns: true,
@@ -144,8 +149,17 @@ const usedIps = [sampleConnection.address, ...namedHosts.map(({ip}) => ip)];
 
 export const crowdedHosts: FakeHost[] = [
   ...namedHosts,
-  ...Array.from({length: 254}, (_, index) => `192.168.1.${index + 1}`)
+  ...subnetIps
     .filter(ip => !usedIps.includes(ip))
     .slice(0, CROWDED_HOST_COUNT - namedHosts.length)
     .map(createGuestHost),
 ];
+
+/** A gateway that answers like `imitation` for every address without a real host. */
+export const createProxiedHosts = (
+  realHosts: FakeHost[],
+  imitation: Omit<FakeHost, 'ip'>,
+): FakeHost[] =>
+  subnetIps.map(
+    ip => realHosts.find(host => host.ip === ip) ?? {...imitation, ip},
+  );

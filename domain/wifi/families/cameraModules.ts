@@ -40,7 +40,7 @@ export const cameraModules: DeviceFamily[] = [
     kind: 'camera',
     vendor: 'Espressif',
     product: /esp-?32-?(s3-?)?cam|^esp-eye/,
-    banner: /^esp32-ov\d{4}/,
+    banner: /^(esp32|index)-ov\d{4}/,
   },
   {
     kind: 'camera',

@@ -4,6 +4,8 @@ import {parseResponse, type Response} from './response';
 
 const REALM = /realm="([^"]*)"/i;
 const TITLE = /<title[^<>]{0,100}>([^<]{1,300})</i;
+/** ESP32-CAM compresses its page, which leaves only the file name readable. */
+const SENSOR_PAGE_NAME = /index_ov\d{4}\.html/;
 const MJPEG_CONTENT_TYPE = /^multipart\/x-mixed-replace/i;
 
 /** Reads what an HTTP or RTSP server says about itself. */
@@ -19,6 +21,7 @@ export const parseBanner = (
     headers.get('server'),
     REALM.exec(headers.get('www-authenticate') ?? '')?.[1],
     TITLE.exec(body)?.[1],
+    SENSOR_PAGE_NAME.exec(body)?.[0],
     MJPEG_CONTENT_TYPE.exec(headers.get('content-type') ?? '')?.[0],
   ];
   return {protocol, evidence: createEvidence({banner})};

@@ -202,6 +202,18 @@ describe.each(samples)('$name', ({parse, data, expected}) => {
   });
 });
 
+test('the file name in a compressed ESP32-CAM page is a banner', () => {
+  const reply = joinBytes(
+    'HTTP/1.1 200 OK\r\n\r\n',
+    fromHex('1f8b0808 9983165d 0003'),
+    'index_ov2640.html\0',
+  );
+
+  expect(formatEvidence(parseBanner(reply).evidence)).toEqual([
+    'banner=index_ov2640.html',
+  ]);
+});
+
 test('an echoed PPPP search is not a reply', () => {
   expect(parseFromPort(32108)(fromHex('f1300000'))).toEqual([]);
 });

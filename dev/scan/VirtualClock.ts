@@ -1,0 +1,38 @@
+import {setImmediate} from 'node:timers/promises';
+import type {Clock} from '../../services/Clock';
+
+/**
+ * Fires all timers that are due at the same time in one step. A scan starts
+ * thousands, which Jest's fake timers take seconds to run one by one.
+ */
+export class VirtualClock implements Clock {
+  private nowMs = 0;
+  private readonly timersByDueMs = new Map<number, Set<() => void>>();
+
+  getTimeMs = () => this.nowMs;
+  getMonotonicTimeMs = () => this.nowMs;
+  getUtcOffsetMinutes = () => 0;
+
+  startTimer(delayMs: number, onTimeout: () => void) {
+    const dueMs = this.nowMs + delayMs;
+    const timers = this.timersByDueMs.get(dueMs) ?? new Set();
+    this.timersByDueMs.set(dueMs, timers.add(onTimeout));
+    return () => timers.delete(onTimeout);
+  }
+
+  /** Runs the timers of the next `durationMs`, or by default until none is left. */
+  async runTimers(durationMs = Infinity) {
+    const endMs = this.nowMs + durationMs;
+    await setImmediate();
+    while (this.timersByDueMs.size > 0 && this.getNextDueMs() <= endMs) {
+      this.nowMs = this.getNextDueMs();
+      this.timersByDueMs.get(this.nowMs)?.forEach(onTimeout => onTimeout());
+      this.timersByDueMs.delete(this.nowMs);
+      await setImmediate();
+    }
+  }
+
+  private getNextDueMs(): number {
+    return Math.min(...this.timersByDueMs.keys());
+  }
+}
