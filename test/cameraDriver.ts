@@ -1,6 +1,8 @@
 import {fireEvent} from '@testing-library/react-native';
+import {createScanRepository} from '../store/scanRepository';
 import {
   advanceTime,
+  changePhone,
   getScreen,
   launchApp,
   press,
@@ -23,8 +25,29 @@ export const openCamera = async (phone, mode = 'Lens', createOverrides) => {
   await launchApp(phone, createOverrides);
   await selectTab('Camera');
   await waitForCamera();
-  await selectMode(mode);
+  if (mode !== 'Lens') {
+    await selectMode(mode);
+  }
 };
+
+/** Opens the camera on top of the Wi-Fi tab, and returns the navigator. */
+export const pushCamera = async (phone, params) => {
+  const createOverrides = jest.fn(() => ({}));
+  await launchApp(phone, createOverrides);
+  const [[navigator]] = createOverrides.mock.calls;
+  await changePhone(() => navigator.push('Camera', params));
+  await waitForCamera();
+  return navigator;
+};
+
+export const readSavedScans = async phone => {
+  const repository = createScanRepository(phone);
+  const ids = await repository.listIds();
+  return Promise.all(ids.map(id => repository.loadScan(id)));
+};
+
+export const expectText = text =>
+  expect(getScreen().getByText(text)).toBeOnTheScreen();
 
 /** `x` and `y` are points from the picture's top left corner. */
 export const tapPicture = async (x, y) => {

@@ -62,28 +62,6 @@ export const intersectRects = (a: Rect, b: Rect): Rect => {
   };
 };
 
-export interface ViewfinderLayout {
-  viewport: Rect;
-  /** The part of `viewport` that no control covers. */
-  uncoveredArea: Rect;
-}
-
-/**
- * A frozen frame stays where the live preview was, unless the crop or a control
- * would hide one of `requiredPoints` (fractions of the photo).
- */
-export const getFrozenPhotoRect = (
-  image: ImageSize,
-  {viewport, uncoveredArea}: ViewfinderLayout,
-  requiredPoints: Point[],
-): Rect => {
-  const coverRect = getCoverRect(image, viewport);
-  const areAllVisible = requiredPoints.every(point =>
-    containsPoint(uncoveredArea, toViewPoint(point, coverRect)),
-  );
-  return areAllVisible ? coverRect : getContainRect(image, uncoveredArea);
-};
-
 /** The index of the cell of a 3 × 3 grid, row by row, that holds a point of the photo. */
 export const getGridCellIndex = ({x, y}: Point): number =>
   3 * Math.min(2, Math.floor(y * 3)) + Math.min(2, Math.floor(x * 3));

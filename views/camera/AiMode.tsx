@@ -1,5 +1,5 @@
 import {getBoxCenter} from '../../domain/optical/annotations';
-import {getFrozenPhotoRect} from '../../domain/optical/photoGeometry';
+import {getFrozenPhotoRect} from '../../domain/optical/getFrozenPhotoRect';
 import type {Scan} from '../../domain/scans/scan';
 import {saveScan} from '../../store/scanThunks';
 import {useAppDispatch} from '../../store/store';

@@ -40,6 +40,8 @@ export const Camera = ({
   const modeSwitch = canSwitchMode && (
     <ModeSwitch mode={mode} onSelect={selectMode} isCompact={isCompact} />
   );
+  // Until its photo is saved too, an AI result has no screen that says so.
+  const isAiResultSaved = session.isSaved && session.scan?.imagePath === null;
 
   return (
     <ColorSchemeContext value="dark">
@@ -47,6 +49,7 @@ export const Camera = ({
         title={
           roomCheckId === undefined ? messages.title : messages.stepTitles[mode]
         }
+        subtitle={isAiResultSaved ? messages.ai.resultSaved : undefined}
         isGated={session.isGated}
         actions={isCompact && modeSwitch}
         onBack={() => confirmLeave(navigator.pop)}>

@@ -1,11 +1,13 @@
 import {useState} from 'react';
 import {createMarkers} from '../../domain/optical/annotations';
 import {
-  clamp,
   getFrozenPhotoRect,
+  type ViewfinderLayout,
+} from '../../domain/optical/getFrozenPhotoRect';
+import {
+  clamp,
   intersectRects,
   toPhotoPoint,
-  type ViewfinderLayout,
 } from '../../domain/optical/photoGeometry';
 import {useAnnouncement} from '../../helpers/useAnnouncement';
 import {cameraPositions, type MarkerTool} from './cameraMode';
@@ -49,6 +51,11 @@ export const MarkerPicture = ({
   const unmarkedCandidates = (frozen?.candidates ?? []).filter(
     candidate => !points.includes(candidate),
   );
+  // Further taps count while the first tap's frame is being captured.
+  const acceptsMarkers =
+    frozen !== null ||
+    points.length > 0 ||
+    (camera.isReady && activity === 'idle');
   useAnnouncement(frozen && messages.describeMarkerCount(points.length));
 
   return (
@@ -70,9 +77,7 @@ export const MarkerPicture = ({
           ...layout.viewport,
           height: layout.uncoveredArea.y + layout.uncoveredArea.height,
         })}
-        isDisabled={
-          isMarkingDisabled || !camera.isReady || activity === 'searching'
-        }
+        isDisabled={isMarkingDisabled || !acceptsMarkers}
         onTap={point => addMarker(toPhotoPoint(point, photoRect))}
         onPinch={scaleChange =>
           canZoom &&

@@ -2,7 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
 import {AnnotationLayer} from '../../components/results/photo/AnnotationLayer';
 import type {AiBox, Marker} from '../../domain/optical/annotations';
-import {intersectRects, type Rect} from '../../domain/optical/photoGeometry';
+import type {Rect} from '../../domain/optical/photoGeometry';
 import {createJpegUri} from '../../helpers/useScanImageUri';
 import type {CameraFrame} from '../../services/Camera';
 
@@ -25,7 +25,6 @@ export const Picture = ({
   children,
 }: PropsWithChildren<PictureProps>) => {
   const {x, y, width, height} = photoRect;
-  const visibleRect = intersectRects(photoRect, uncoveredArea);
   return (
     <>
       {frame === null && children}
@@ -42,7 +41,11 @@ export const Picture = ({
           markers={markers}
           boxes={boxes}
           photoSize={photoRect}
-          bounds={{...visibleRect, x: visibleRect.x - x, y: visibleRect.y - y}}
+          bounds={{
+            ...uncoveredArea,
+            x: uncoveredArea.x - x,
+            y: uncoveredArea.y - y,
+          }}
         />
       </View>
     </>

@@ -15,9 +15,11 @@ export const UnsavedMarkersDialog = ({
   onClose,
 }: UnsavedMarkersDialogProps) => {
   const {title, text, save, discard} = messages.unsavedMarkers;
-  const saveMarkers = () => {
-    session.restartScan();
-    onContinue();
+  const saveMarkers = async () => {
+    if (await session.saveMarkers()) {
+      session.restartScan();
+      onContinue();
+    }
   };
   const discardMarkers = () => {
     session.setUnsavedOutcome(null);

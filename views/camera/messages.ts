@@ -95,11 +95,11 @@ export const messages = {
   search: {lens: 'Find glints', ir: 'Find lights'},
   markerHints,
   describeCandidates: (tool: 'lens' | 'ir', count: number): Hint => ({
-    title: `${formatCount(count, 'suggested spot')}. Tap a ring to mark it.`,
+    title: formatCount(count, 'suggested spot'),
     text:
       tool === 'lens'
-        ? 'Screws and glass glint too. Only marks count.'
-        : 'Standby lights glow too. Only marks count.',
+        ? 'A ring counts only once you tap it. Screws and glass glint too.'
+        : 'A ring counts only once you tap it. Standby lights glow too.',
   }),
   remoteCheck: {
     open: 'Test with a TV remote',
@@ -144,6 +144,7 @@ export const messages = {
     analyze: 'Analyze with AI',
     needsInternet: 'Needs internet',
     savePhoto: 'Save photo',
+    resultSaved: 'Result saved',
     ready: {
       title: 'Get close: one wall or object',
       text: 'Stand a step or two away, with the lights on. From across the room it misses things.',

@@ -1,8 +1,11 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {useStore} from 'react-redux';
 import type {ScanResult} from '../../domain/scans/scanResult';
 import {useIsScreenVisible} from '../../helpers/screenState';
 import {useScanSession} from '../../helpers/useScanSession';
+import {selectOpenScan} from '../../store/scans';
 import type {RunningScan, ScanOutcome} from '../../store/startScan';
+import {useAppSelector, type RootState} from '../../store/store';
 import type {CameraMode} from './cameraMode';
 import {useCameraPermission} from './useCameraPermission';
 
@@ -23,6 +26,10 @@ export const useCameraSession = (
 ) => {
   const {phase, scan, isGated, start, reset} = useScanSession(roomCheckId);
   const {isDenied, requestPermission} = useCameraPermission();
+  const store = useStore<RootState>();
+  const selectIsSaved = (state: RootState) =>
+    selectOpenScan(state, scan?.id ?? null)?.saveStatus === 'saved';
+  const isSaved = useAppSelector(selectIsSaved);
   const isVisible = useIsScreenVisible();
   const [runningScan, setRunningScan] = useState<RunningScan | null>(null);
   const [hasUnsavedMarkers, setHasUnsavedMarkers] = useState(false);
@@ -44,16 +51,28 @@ export const useCameraSession = (
     }
   }, [shouldStart, mode, start, requestPermission, setUnsavedOutcome]);
 
-  const endScan = useCallback(() => {
+  const endScan = useCallback(async () => {
     if (unsavedOutcome.current === null) {
       runningScan?.discard();
     } else {
-      runningScan?.finish(unsavedOutcome.current);
+      await runningScan?.finish(unsavedOutcome.current);
     }
   }, [runningScan]);
 
   const isInUse = isVisible && scan?.tool === mode;
-  useEffect(() => (isInUse ? endScan : endScan()), [isInUse, endScan]);
+  useEffect(() => {
+    if (!isInUse) {
+      endScan();
+    }
+    return () => {
+      endScan();
+    };
+  }, [isInUse, endScan]);
+
+  const saveMarkers = async () => {
+    await endScan();
+    return selectIsSaved(store.getState());
+  };
 
   return {
     phase,
@@ -61,9 +80,12 @@ export const useCameraSession = (
     scan: scan?.tool === mode && scan.id === runningScan?.id ? scan : null,
     isGated,
     isDenied,
+    isSaved,
     hasUnsavedMarkers: hasUnsavedMarkers && phase === 'running',
     /** What to save if the user leaves now; null when there is nothing to keep. */
     setUnsavedOutcome,
+    /** Resolves to false when the storage fails; the result screen then offers a retry. */
+    saveMarkers,
     finishScan: (outcome: ScanOutcome) => runningScan?.finish(outcome),
     /** Saves the markers, if there are any, and starts the next scan. */
     restartScan: () => {

@@ -13,7 +13,7 @@ interface AnnotationLayerProps {
   boxes?: AiBox[];
   /** The size at which the photo is drawn, in points. */
   photoSize: ImageSize;
-  /** The part of the photo that is neither cropped nor covered; all of it by default. */
+  /** The visible area for labels, relative to the photo; the photo itself by default. */
   bounds?: Rect;
 }
 

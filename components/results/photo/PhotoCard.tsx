@@ -15,7 +15,7 @@ export const PhotoCard = ({scan}: {scan: Scan}) => {
   const isPrinted = useContext(PrintContext);
   if (isPrinted) {
     return (
-      <View style={[styles.card, styles.printed]}>
+      <View style={styles.card}>
         <AnnotatedPhoto scan={scan} />
       </View>
     );
@@ -35,8 +35,6 @@ export const PhotoCard = ({scan}: {scan: Scan}) => {
 
 const styles = StyleSheet.create({
   card: {borderRadius: radii.card, overflow: 'hidden'},
-  // A portrait photo at the full width would be taller than a page.
-  printed: {width: '100%', maxWidth: 340, alignSelf: 'center'},
   zoomIcon: {
     position: 'absolute',
     right: 10,
