@@ -4,7 +4,6 @@ import {
   getGroupSteps,
   type RoomCheckProgress,
 } from '../../domain/room-check/progress';
-import {joinWithDots} from '../../helpers/format';
 import {AppText} from '../AppText';
 import {IconTile} from '../icons/IconTile';
 import {Card} from '../lists/Card';
@@ -20,9 +19,11 @@ export const SummaryCard = ({
 }: PropsWithChildren<{progress: RoomCheckProgress}>) => {
   const isUnflagged = progress.verdict === 'nothingFlagged';
   const color = statusColors[progress.verdict];
-  const counts = countedGroups.map(group => {
+  const countLines = countedGroups.flatMap(group => {
     const count = getGroupSteps(progress.steps, group).length;
-    return count > 0 && `${count} ${messages.summaryCounts[group]}`;
+    return count > 0
+      ? messages.describeGroupCount(count, messages.summaryCounts[group])
+      : [];
   });
   return (
     <Card>
@@ -36,9 +37,11 @@ export const SummaryCard = ({
           <AppText variant="title" color={isUnflagged ? 'text' : color}>
             {describeOutcome(progress)}
           </AppText>
-          <AppText variant="detail" color="textSecondary">
-            {joinWithDots(counts)}
-          </AppText>
+          {countLines.map(line => (
+            <AppText key={line} variant="detail" color="textSecondary">
+              {line}
+            </AppText>
+          ))}
         </View>
       </View>
       {children}

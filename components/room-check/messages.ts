@@ -5,9 +5,9 @@ import {formatCount} from '../../helpers/format';
 const steps: Record<StepId, {name: string; purpose: string}> = {
   wifi: {name: 'Wi-Fi scan', purpose: 'Cameras on the room’s network'},
   bluetooth: {name: 'Bluetooth scan', purpose: 'Devices close by, 30 seconds'},
-  lens: {name: 'Lens search', purpose: 'A lens shines back at the torch'},
-  ir: {name: 'Infrared search', purpose: 'Night-vision lights in the dark'},
-  ai: {name: 'AI photo check', purpose: 'Hiding places; needs internet'},
+  lens: {name: 'Lens check', purpose: 'A lens shines back at the torch'},
+  ir: {name: 'Infrared check', purpose: 'Night-vision lights in the dark'},
+  ai: {name: 'AI check', purpose: 'Hiding places; needs internet'},
   magnetic: {name: 'Magnetic sweep', purpose: 'Electronics inside an object'},
   smokeAlarm: {name: 'Smoke alarm', purpose: 'Above the bed or the shower'},
   clock: {name: 'Clocks and speakers', purpose: 'Anything that faces the bed'},
@@ -23,7 +23,7 @@ export const messages = {
     title: 'Check the whole room',
     text: 'Step by step, about 5 minutes',
   },
-  resume: 'Continue the room check',
+  resume: 'Continue room check',
   describeProgress: (settledCount: number, requiredCount: number) =>
     `${settledCount} of ${requiredCount} steps`,
   describeFlaggedSteps: (count: number) =>
@@ -42,6 +42,8 @@ export const messages = {
     unchecked: 'Not checked',
     checked: 'Checked, nothing flagged',
   },
+  describeGroupCount: (count: number, outcome: string) =>
+    `${formatCount(count, 'step')} ${outcome}`,
   summaryCounts: {
     inconclusive: 'inconclusive',
     unchecked: 'not checked',

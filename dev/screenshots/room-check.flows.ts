@@ -46,9 +46,9 @@ export const flows: ScreenshotFlow[] = [
   {
     scenario: 'room-check-unfinished',
     run: async (page, takeScreenshot) => {
-      await waitForText(page, 'Continue the room check');
+      await waitForText(page, 'Continue room check');
       await takeScreenshot('room-check-link');
-      await pressButton(page, /Continue the room check/);
+      await pressButton(page, /Continue room check/);
       await takeScreenshot('room-check-unfinished');
       await pressButton(page, /^Wi-Fi scan/);
       await takeScreenshot('room-check-done-step');
@@ -94,7 +94,7 @@ export const flows: ScreenshotFlow[] = [
       await waitForText(page, 'Create PDF');
       await takeScreenshot('report-picker');
       await page.evaluate(() =>
-        fakeServices.appLifecycle.setIsInForeground(false),
+        fakeServices.appLifecycle.setInForeground(false),
       );
       await pressButton(page, 'Create PDF');
       await waitForText(page, 'Retry');

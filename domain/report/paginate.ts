@@ -1,23 +1,22 @@
 export interface MeasuredBlock {
   height: number;
-  /** A heading is never the last block of a page. */
-  isHeading: boolean;
+  /** Such a block, a heading for example, is never the last of a page. */
+  isKeptWithNext: boolean;
 }
 
 export interface PlacedBlock<Block> {
   block: Block;
-  /** Below 1 for a block that would not fit on an empty page. */
+  /** Below 1 for inseparable blocks that would not fit on an empty page. */
   scale: number;
 }
 
-/** Joins each heading, or run of headings, to the block after it. */
 const groupInseparableBlocks = <Block extends MeasuredBlock>(
   blocks: Block[],
 ): Block[][] => {
   const groups: Block[][] = [];
   for (const block of blocks) {
     const lastGroup = groups.at(-1);
-    if (lastGroup?.at(-1)?.isHeading) {
+    if (lastGroup?.at(-1)?.isKeptWithNext) {
       lastGroup.push(block);
     } else {
       groups.push([block]);

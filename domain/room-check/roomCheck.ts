@@ -1,6 +1,7 @@
 import {boolean, number, object, string, type InferType} from 'yup';
 import type {Clock} from '../../services/Clock';
 import {createUuid} from '../createUuid';
+import {getLocalStartTime} from '../localTime';
 import {placeSchema} from '../location/place';
 import {createDefaultTitle} from '../scans/title';
 
@@ -46,6 +47,11 @@ export type StepAnswer = NonNullable<InferType<typeof manualAnswer>>;
 export const parseRoomCheck = (value: unknown): RoomCheck =>
   roomCheckSchema.required().validateSync(value, {strict: true});
 
+const createTitle = (roomCheck: RoomCheck): string =>
+  roomCheck.place?.city
+    ? createDefaultTitle(TITLE_PREFIX, roomCheck)
+    : `${TITLE_PREFIX} · ${getLocalStartTime(roomCheck).time}`;
+
 /** Merges `changes.answers` into the existing answers, and updates the default title. */
 export const applyRoomCheckChanges = (
   roomCheck: RoomCheck,
@@ -55,9 +61,7 @@ export const applyRoomCheckChanges = (
   return {
     ...changed,
     answers: {...roomCheck.answers, ...changes.answers},
-    title: changed.isRenamed
-      ? changed.title
-      : createDefaultTitle(TITLE_PREFIX, changed),
+    title: changed.isRenamed ? changed.title : createTitle(changed),
   };
 };
 

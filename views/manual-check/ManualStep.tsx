@@ -1,4 +1,5 @@
 import {useRef} from 'react';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import {TextButton} from '../../components/controls/TextButton';
@@ -79,11 +80,13 @@ export const ManualStep = ({
             label={messages.noticed}
             variant="secondary"
             onPress={() => dispatch(answerStep(id, stepId, 'noticed'))}
+            style={styles.answer}
           />
           <Button
             label={messages.nothingNoticed}
             variant="secondary"
             onPress={answerNothingNoticed}
+            style={styles.answer}
           />
         </ButtonRow>
       }>
@@ -91,3 +94,5 @@ export const ManualStep = ({
     </ScrollBody>
   );
 };
+
+const styles = StyleSheet.create({answer: {flexGrow: 1, paddingHorizontal: 8}});

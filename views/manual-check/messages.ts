@@ -9,7 +9,7 @@ interface Guide {
 
 const guides: Record<ManualStepId, Guide> = {
   smokeAlarm: {
-    caption: 'A lens sits in a pinhole on the side that faces the bed.',
+    caption: 'A lens would sit in a pinhole on the side that faces the bed.',
     signs: [
       'A tiny hole with glass behind it that shines in your torch',
       'Two alarms close together, or one right above the bed or shower',
@@ -19,17 +19,17 @@ const guides: Record<ManualStepId, Guide> = {
       'Real alarms have slots, a test button and a blinking light. Look from the floor, and never cover, open or remove one.',
   },
   clock: {
-    caption: 'A lens hides behind the dark front, beside the digits.',
+    caption: 'A lens would hide behind the dark front, beside the digits.',
     signs: [
       'A round dot behind tinted or mirrored plastic, with your torch held close',
       'A clock, speaker or ornament turned to face the bed',
       'A memory card slot on the back or underneath',
     ],
     innocentExplanation:
-      'Many clocks have a small light sensor that dims the display. It looks dull, while a lens shines blue or purple.',
+      'Many clocks have a small light sensor that dims the display. It can look much like a lens.',
   },
   chargers: {
-    caption: 'A lens sits in the flat face, just above the USB port.',
+    caption: 'A lens would sit in the flat face, above the USB port.',
     signs: [
       'A pinhole in a charger, adapter, power strip or socket',
       'A charger that was already plugged in and faces the bed or shower',
@@ -39,7 +39,7 @@ const guides: Record<ManualStepId, Guide> = {
       'Guests forget chargers, and many have a power light. Sockets also have screws that glint.',
   },
   vents: {
-    caption: 'A lens looks out between the slats.',
+    caption: 'A lens would look out between the slats.',
     signs: [
       'A point of reflected light when you sweep your torch along the slats',
       'One slat bent aside, or a dust-free patch',
@@ -49,7 +49,7 @@ const guides: Record<ManualStepId, Guide> = {
       'Ducts hold screws, foil and fan parts that shine too. Don’t climb up or unscrew anything.',
   },
   mirror: {
-    caption: 'A lens sits behind see-through glass, or in the frame.',
+    caption: 'A lens would sit behind see-through glass, or in the frame.',
     signs: [
       'A space or a dot behind the glass, with the lights off and your torch against it',
       'A small patch where the silver backing is missing',

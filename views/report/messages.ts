@@ -66,16 +66,15 @@ export const messages = {
     createdAt: 'Report made',
     note: 'The traveller’s note',
     findings: 'Findings',
+    steps: 'All steps of the room check',
     scans: 'Scans in this report',
     describeMoreFindings: (count: number) => `and ${count} more`,
     describeOmittedScans: (count: number) =>
       `The details of ${formatCount(count, 'scan')} of this room check were left out of this report.`,
     describeScanHeading: (scanNumber: number, tool: string) =>
       `Scan ${scanNumber}: ${tool}`,
-    unreadableScan: {
-      title: 'The details of this scan could not be read',
-      text: 'Its saved data is damaged. Only its time, place and outcome remain.',
-    },
+    unreadableScan:
+      'The details of this scan are damaged and could not be read.',
     describeContinuation: (heading: string) => `${heading}, continued`,
     disclaimer:
       'Made with a phone app, not professional equipment. A flag is not proof of a camera, and no flag is not proof that there is none. Times come from the phone’s clock.',

@@ -27,17 +27,8 @@ export const ChargerDrawing = () => (
     <Circle cx={53} cy={90} r={4} fill={palette.darkPlastic} />
     <Circle cx={76} cy={90} r={4} fill={palette.darkPlastic} />
     <Path d="M64 61v6M64 111v6" stroke={palette.edge} strokeWidth={4} />
-    <Rect
-      x={113}
-      y={57}
-      width={70}
-      height={76}
-      rx={14}
-      fill={palette.edge}
-      opacity={0.55}
-    />
     <Path
-      d="M110 64a12 12 0 0 1 12-12h42l19 12v58l-59 8-14-16Z"
+      d="M110 64a12 12 0 0 1 12-12h42q5 0 8 2.5l10 8.5v66h-58l-10-8.5q-4-3.5-4-8.5Z"
       fill={palette.darkPlastic}
     />
     <Rect

@@ -38,9 +38,7 @@ export const ScanOverviewRow = ({
       icon={toolIcons[summary.tool]}
       iconColor={color === 'text' ? 'textSecondary' : color}
       title={joinWithDots([describeScanHeading(scanNumber, summary), headline])}
-      lines={
-        scan ? listFindings(scan) : [messages.document.unreadableScan.title]
-      }
+      lines={scan ? listFindings(scan) : [messages.document.unreadableScan]}
     />
   );
 };

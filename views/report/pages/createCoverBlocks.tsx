@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../../components/AppText';
-import {Footnote} from '../../../components/Footnote';
 import {
   createCardBlock,
   createGroupBlocks,
@@ -8,8 +7,9 @@ import {
 } from '../../../components/lists/blocks';
 import {DetailRow} from '../../../components/lists/DetailRow';
 import {SectionTitle} from '../../../components/lists/SectionTitle';
-import {createSummaryBlocks} from '../../../components/room-check/createSummaryBlocks';
+import {StepRow} from '../../../components/room-check/StepRow';
 import {SummaryCard} from '../../../components/room-check/SummaryCard';
+import {getGroupSteps} from '../../../domain/room-check/progress';
 import {splitNote} from '../../../domain/report/splitNote';
 import {formatFullPlace, formatFullTime} from '../../../helpers/format';
 import {messages} from '../messages';
@@ -68,39 +68,29 @@ const createNoteBlocks = (note: string): Block[] => {
   return partBlocks.length === 0 ? [] : [titleBlock, ...partBlocks];
 };
 
-/** A room check lists all its steps below, so here it needs only the scans with flags. */
-const createOverviewBlocks = ({roomCheck, summaries, scans}: ReportContent) =>
-  createGroupBlocks(
-    roomCheck ? labels.findings : labels.scans,
-    summaries.flatMap((summary, index) =>
-      roomCheck && summary.flagCount === 0
-        ? []
-        : {
-            key: summary.id,
-            element: (
-              <ScanOverviewRow
-                scanNumber={index + 1}
-                summary={summary}
-                scan={scans[index] ?? null}
-              />
-            ),
-          },
+/** Every scan; or, for a room check, whose steps follow in full, only what was flagged. */
+const createOverviewBlocks = ({roomCheck, summaries, scans}: ReportContent) => {
+  const scanRows = summaries.map((summary, index) => ({
+    key: summary.id,
+    isFlagged: summary.flagCount > 0,
+    element: (
+      <ScanOverviewRow
+        scanNumber={index + 1}
+        summary={summary}
+        scan={scans[index] ?? null}
+      />
     ),
-  );
-
-const createStepBlocks = ({roomCheck, summaries}: ReportContent): Block[] => {
+  }));
   if (roomCheck === null) {
-    return [];
+    return createGroupBlocks(labels.scans, scanRows);
   }
-  const stepBlocks = createSummaryBlocks(roomCheck.progress);
-  const omittedCount =
-    roomCheck.progress.steps.flatMap(({scans}) => scans).length -
-    summaries.length;
-  const omissionBlock = createCardBlock(
-    'omission',
-    <Footnote text={labels.describeOmittedScans(omittedCount)} />,
-  );
-  return omittedCount > 0 ? [...stepBlocks, omissionBlock] : stepBlocks;
+  const manualRows = getGroupSteps(roomCheck.progress.steps, 'flagged')
+    .filter(step => step.scans.length === 0)
+    .map(step => ({key: step.id, element: <StepRow step={step} />}));
+  return createGroupBlocks(labels.findings, [
+    ...manualRows,
+    ...scanRows.filter(({isFlagged}) => isFlagged),
+  ]);
 };
 
 /** What a reader needs first: where, when, the verdict, the note and the findings. */
@@ -123,7 +113,6 @@ export const createCoverBlocks = (content: ReportContent): Block[] => {
     ...verdictBlocks,
     ...createNoteBlocks(content.note),
     ...createOverviewBlocks(content),
-    ...createStepBlocks(content),
   ];
 };
 

@@ -17,6 +17,10 @@ export const createPageRenderer = (
   signal: AbortSignal,
 ) => {
   let mountCount = 0;
+  let rejectPendingMount: ((error: Error) => void) | undefined;
+  signal.addEventListener('abort', () =>
+    rejectPendingMount?.(new Error('signal was aborted during a mount.')),
+  );
 
   /** Resolves when the element has reported `eventCount` distinct events. */
   const mountElement = (
@@ -35,6 +39,10 @@ export const createPageRenderer = (
           ),
         ),
       );
+      rejectPendingMount = error => {
+        cancelTimeout();
+        reject(error);
+      };
       const element = createElement(name => {
         if (eventNames.add(name).size === eventCount) {
           cancelTimeout();
@@ -60,7 +68,7 @@ export const createPageRenderer = (
       return blocks.map((block, index) => ({
         ...block,
         height: heights[index] ?? 0,
-        isHeading: block.type === 'title',
+        isKeptWithNext: block.isKeptWithNext ?? block.type === 'title',
       }));
     },
 

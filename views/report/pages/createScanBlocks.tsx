@@ -1,7 +1,9 @@
 import {createCardBlock} from '../../../components/lists/blocks';
-import {Notice} from '../../../components/Notice';
 import {createResultBlocks} from '../../../components/results/createResultBlocks';
-import {describeResult} from '../../../components/results/describeResult';
+import {
+  describeResult,
+  type ResultDescription,
+} from '../../../components/results/describeResult';
 import {VerdictCard} from '../../../components/results/VerdictCard';
 import {messages as sharingMessages} from '../../../components/sharing/messages';
 import type {Scan, ScanSummary} from '../../../domain/scans/scan';
@@ -33,30 +35,29 @@ const describeCircumstances = (scan: ScanSummary): string[] =>
       `${sharingMessages.network}: ${isolateDirection(scan.networkName)}`,
   ].filter(line => line !== false);
 
-const createBodyBlocks = (scan: Scan): ReportBlock[] => {
-  // The picture is left out: the radar's dots animate, and a reader could take them for a map.
-  const description = {...describeResult(scan), picture: undefined};
-  const toolBlocks = description.blocks.map(block =>
-    block.key === PHOTO_BLOCK_KEY && scan.imagePath !== null
-      ? {
-          ...createCardBlock(block.key, <ReportPhoto scan={scan} />),
-          hasPhoto: true,
-        }
-      : block,
-  );
-  return [
-    createCardBlock(
-      'verdict',
-      <VerdictCard scan={scan} description={description} />,
-    ),
-    ...createResultBlocks(scan, toolBlocks),
-  ];
+const unreadableDescription: ResultDescription = {
+  summary: messages.document.unreadableScan,
+  blocks: [],
+  findings: [],
 };
 
-const unreadableBlock = createCardBlock(
-  'unreadable',
-  <Notice icon="alert" {...messages.document.unreadableScan} />,
-);
+const describePrintedResult = (scan: Scan): ResultDescription => {
+  const description = describeResult(scan);
+  const photoBlock: ReportBlock = {
+    ...createCardBlock(PHOTO_BLOCK_KEY, <ReportPhoto scan={scan} />),
+    hasPhoto: true,
+  };
+  return {
+    ...description,
+    // The radar's dots animate, and a reader could take them for a map.
+    picture: undefined,
+    blocks: description.blocks.map(block =>
+      block.key === PHOTO_BLOCK_KEY && scan.imagePath !== null
+        ? photoBlock
+        : block,
+    ),
+  };
+};
 
 /** One scan's section. `scan` is null when only its summary is readable. */
 export const createScanBlocks = (
@@ -66,7 +67,13 @@ export const createScanBlocks = (
 ): ReportBlock[] => {
   const heading = describeScanHeading(scanNumber, summary);
   const runningTitle = messages.document.describeContinuation(heading);
-  const bodyBlocks = scan ? createBodyBlocks(scan) : [unreadableBlock];
+  const description = scan
+    ? describePrintedResult(scan)
+    : unreadableDescription;
+  const verdictBlock = createCardBlock(
+    'verdict',
+    <VerdictCard scan={summary} description={description} />,
+  );
   return [
     {
       key: 'heading',
@@ -79,6 +86,10 @@ export const createScanBlocks = (
         />
       ),
     },
-    ...bodyBlocks.map(block => ({...block, runningTitle})),
+    {...verdictBlock, isKeptWithNext: true},
+    ...createResultBlocks(summary, description.blocks).map(block => ({
+      ...block,
+      runningTitle,
+    })),
   ];
 };

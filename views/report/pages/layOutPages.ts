@@ -1,6 +1,7 @@
 import {paginate} from '../../../domain/report/paginate';
 import {createCoverBlocks} from './createCoverBlocks';
 import type {PageRenderer} from './createPageRenderer';
+import {createRoomCheckBlocks} from './createRoomCheckBlocks';
 import {createScanBlocks} from './createScanBlocks';
 import {BODY_HEIGHT} from './pageLayout';
 import type {ReportContent} from './reportContent';
@@ -13,10 +14,14 @@ export const layOutPages = async (
   content: ReportContent,
   renderer: PageRenderer,
 ): Promise<Page[]> => {
+  const {roomCheck, summaries, scans} = content;
   const blocks = [
     ...createCoverBlocks(content),
-    ...content.summaries.flatMap((summary, index) =>
-      createScanBlocks(index + 1, summary, content.scans[index] ?? null),
+    ...(roomCheck
+      ? createRoomCheckBlocks(roomCheck.progress, summaries.length)
+      : []),
+    ...summaries.flatMap((summary, index) =>
+      createScanBlocks(index + 1, summary, scans[index] ?? null),
     ),
   ];
   const measuredBlocks = [];

@@ -22,6 +22,8 @@ export interface ReportContent extends ReportRequest {
 export interface ReportBlock extends Block {
   /** Its page must wait for the photo to load. */
   hasPhoto?: boolean;
+  /** Implied for a block of type `title`. */
+  isKeptWithNext?: boolean;
   /** The header of a page that starts with this block. */
   runningTitle?: string;
 }
