@@ -88,6 +88,6 @@ export const flows: ScreenshotFlow[] = [
   },
   createStateFlow('bluetooth-off', 'Bluetooth is off'),
   createStateFlow('bluetooth-denied', 'Allow Bluetooth access'),
-  createStateFlow('bluetooth-unsupported', 'no Bluetooth LE'),
+  createStateFlow('bluetooth-unsupported', 'No Bluetooth LE'),
   createStateFlow('bluetooth-location-off', 'Location is off'),
 ];

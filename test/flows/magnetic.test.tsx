@@ -1,4 +1,5 @@
 import {AccessibilityInfo} from 'react-native';
+import * as scrollBodyModule from '../../components/screen/ScrollBody';
 import {
   advanceTime,
   changePhone,
@@ -112,4 +113,32 @@ test('a phone without a magnetometer shows "Not available on this device"', asyn
     getScreen().getByText('Not available on this device'),
   ).toBeOnTheScreen();
   expect(phone.device.wakeLocks.size).toBe(0);
+});
+
+test('samples update the reading without rendering the rest of the screen', async () => {
+  const renderBody = jest.spyOn(scrollBodyModule, 'ScrollBody');
+  await calibrate();
+  expect(renderBody).toHaveBeenCalled();
+  renderBody.mockClear();
+  phone.magnetometer.getDisturbanceUt = () => -5;
+  await advanceTime(1000);
+
+  expect(getScreen().getAllByText('43.0')).toHaveLength(2);
+  expect(renderBody).not.toHaveBeenCalled();
+});
+
+test('Back on a pushed screen saves its spikes', async () => {
+  const captureNavigator = jest.fn(() => ({}));
+  await launchApp(phone, captureNavigator);
+  const [navigator] = captureNavigator.mock.lastCall;
+  await changePhone(() => navigator.push('Magnetic', {}));
+  await advanceTime(3200);
+  await holdMagnet();
+  await pressButton('Back');
+  await selectTab('History');
+
+  expect(phone.magnetometer.subscriberCount).toBe(0);
+  expect(
+    getScreen().getByRole('button', {name: /Magnetic.* ·/}),
+  ).toBeOnTheScreen();
 });

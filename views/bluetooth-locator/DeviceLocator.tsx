@@ -1,4 +1,4 @@
-import {BluetoothProblemNotice} from '../../components/bluetooth/BluetoothProblemNotice';
+import {BluetoothProblemCard} from '../../components/bluetooth/BluetoothProblemCard';
 import {Button} from '../../components/controls/Button';
 import {Notice} from '../../components/Notice';
 import {describeDevice} from '../../components/results/bluetooth/describeDevice';
@@ -35,14 +35,14 @@ export const DeviceLocator = ({
       title={messages.title}
       subtitle={describeDevice(scan, device).title}
       isGated={isGated}>
-      <ScrollBody footer={lensButton}>
+      <ScrollBody footer={problem === null && lensButton}>
         {problem === null ? (
           <>
             <SignalMeter signal={signal} txPower={device.txPower} />
             <Notice icon="info" color="textSecondary" {...messages.tip} />
           </>
         ) : (
-          <BluetoothProblemNotice
+          <BluetoothProblemCard
             problem={problem}
             roomCheckId={roomCheckId}
             onRetry={retry}

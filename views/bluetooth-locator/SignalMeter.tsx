@@ -64,7 +64,11 @@ export const SignalMeter = ({
       <View accessible style={styles.status}>
         <View style={styles.headline}>
           <Icon name={icon} color={theme[color]} size={28} />
-          <AppText variant="display" color={color} style={styles.title}>
+          <AppText
+            variant="display"
+            maxFontSizeMultiplier={1.4}
+            color={color}
+            style={styles.title}>
             {title}
           </AppText>
         </View>

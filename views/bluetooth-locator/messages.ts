@@ -32,5 +32,5 @@ export const messages = {
     title: 'Walk slowly, and pause',
     text: 'The meter shows strength, not direction. Your body and walls weaken the signal.',
   },
-  findLens: 'Look for a lens here',
+  findLens: 'Look for a lens',
 };

@@ -1,4 +1,4 @@
-import {BluetoothProblemNotice} from '../../components/bluetooth/BluetoothProblemNotice';
+import {BluetoothProblemCard} from '../../components/bluetooth/BluetoothProblemCard';
 import {Button} from '../../components/controls/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ScrollBody} from '../../components/screen/ScrollBody';
@@ -17,28 +17,20 @@ export const BluetoothStart = ({
   roomCheckId,
   isStarting,
   onStart,
-}: BluetoothStartProps) => (
-  <ScrollBody
-    footer={
-      <Button
-        label={messages.start}
-        isDisabled={problem === 'poweredOff' || problem === 'unsupported'}
-        isBusy={isStarting}
-        onPress={onStart}
-      />
-    }>
-    {problem !== null && (
-      <BluetoothProblemNotice
+}: BluetoothStartProps) =>
+  problem === null ? (
+    <ScrollBody
+      footer={
+        <Button label={messages.start} isBusy={isStarting} onPress={onStart} />
+      }>
+      <EmptyState icon="bluetooth" isProminent {...messages.ready} />
+    </ScrollBody>
+  ) : (
+    <ScrollBody>
+      <BluetoothProblemCard
         problem={problem}
         roomCheckId={roomCheckId}
         onRetry={onStart}
       />
-    )}
-    <EmptyState
-      icon="bluetooth"
-      color={problem === null ? 'accent' : 'textSecondary'}
-      isProminent={problem === null}
-      {...messages.ready}
-    />
-  </ScrollBody>
-);
+    </ScrollBody>
+  );

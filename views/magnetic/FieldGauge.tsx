@@ -6,6 +6,7 @@ import {
   formatUt,
 } from '../../components/results/magnetic/messages';
 import type {MagneticMonitor} from '../../domain/magnetic/MagneticMonitor';
+import {isSpike} from '../../domain/magnetic/SpikeDetector';
 import {joinWithDots} from '../../helpers/format';
 import {messages} from './messages';
 import {useReading} from './useReading';
@@ -29,12 +30,10 @@ export const FieldGauge = ({monitor}: {monitor: MagneticMonitor}) => {
   );
   const magnitudeUt =
     status === 'noSignal' ? undefined : samples.at(-1)?.magnitudeUt;
+  const thresholdUt = monitor.settings.spikeThresholdUt;
   const isCalibrated = magnitudeUt !== undefined && baselineUt !== null;
   const fraction = isCalibrated
-    ? getFieldFraction(
-        magnitudeUt - baselineUt,
-        monitor.settings.spikeThresholdUt,
-      )
+    ? getFieldFraction(magnitudeUt - baselineUt, thresholdUt)
     : calibrationFraction;
 
   return (
@@ -54,8 +53,8 @@ export const FieldGauge = ({monitor}: {monitor: MagneticMonitor}) => {
         isTabular>
         {joinWithDots([
           messages.statuses[status],
-          status === 'spiking' &&
-            isCalibrated &&
+          isCalibrated &&
+            isSpike(magnitudeUt, baselineUt, thresholdUt) &&
             describeDeviation(magnitudeUt, baselineUt),
         ])}
       </AppText>

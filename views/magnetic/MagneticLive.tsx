@@ -1,3 +1,4 @@
+import {useWindowDimensions} from 'react-native';
 import {Button} from '../../components/controls/Button';
 import {ButtonRow} from '../../components/controls/ButtonRow';
 import {Footnote} from '../../components/Footnote';
@@ -13,6 +14,9 @@ import {messages} from './messages';
 import {SpikePulse} from './SpikePulse';
 import {useReading} from './useReading';
 
+/** On a shorter screen only one card is in view, and the spike count matters more than the chart. */
+const MIN_HEIGHT_FOR_CHART_FIRST = 700;
+
 /** Renders when the status changes. The gauge, the chart and the figures subscribe on their own. */
 export const MagneticLive = ({
   monitor,
@@ -21,6 +25,8 @@ export const MagneticLive = ({
   monitor: MagneticMonitor;
   onSave(): void;
 }) => {
+  const isChartFirst =
+    useWindowDimensions().height >= MIN_HEIGHT_FOR_CHART_FIRST;
   const status = useReading(monitor, reading => reading.status);
   const canSave = useReading(monitor, ({session}) => session !== null);
   // `LiveFigures` announces each spike with its number.
@@ -44,8 +50,9 @@ export const MagneticLive = ({
       {status === 'spiking' && <SpikePulse />}
       <ScrollBody footer={footer}>
         <FieldGauge monitor={monitor} />
-        <FieldHistory monitor={monitor} />
+        {isChartFirst && <FieldHistory monitor={monitor} />}
         <LiveFigures monitor={monitor} />
+        {!isChartFirst && <FieldHistory monitor={monitor} />}
         <Footnote text={resultMessages.blindSpots.magnetic} />
         <Disclaimer />
       </ScrollBody>

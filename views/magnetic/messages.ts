@@ -9,7 +9,7 @@ export const messages = {
     calibrating: 'Calibrating · keep still',
     measuring: 'Move the phone slowly over objects',
     spiking: 'Spike',
-    noSignal: 'No reading · wave the phone in a figure of eight',
+    noSignal: 'No reading · wave the phone about',
   },
   unavailable: {
     title: 'Not available on this device',
