@@ -46,6 +46,8 @@ const buildBundle = (
   runCommand(hermescPath, [
     '-emit-binary',
     '-O',
+    // As in both release builds, this moves debug information out of the bytecode.
+    '-output-source-map',
     '-w',
     `-out=${outputPath}.hbc`,
     `${outputPath}.js`,
