@@ -20,7 +20,7 @@ const defaultOptions: Options = {
     tabsAttachMode: 'onSwitchToTab',
   },
   statusBar: {style: 'light', drawBehind: true, backgroundColor: 'transparent'},
-  navigationBar: {backgroundColor: 'black'},
+  navigationBar: {drawBehind: true, backgroundColor: 'transparent'},
   layout: {
     orientation: ['portrait'],
     backgroundColor: 'black',
@@ -67,7 +67,15 @@ export const createNavigator = (): Navigator => {
   let tabNames: readonly TabName[] = [];
   let activeTab: TabName = 'Wifi';
   let visibleScreenId: string | null = null;
-  let isPushPending = false;
+  const pendingCommands = new Set<string>();
+
+  // A double tap must not push or pop twice.
+  const runCommand = (name: string, command: () => Promise<unknown>) => {
+    if (!pendingCommands.has(name)) {
+      pendingCommands.add(name);
+      command().finally(() => pendingCommands.delete(name));
+    }
+  };
 
   return {
     start: (screens, onLaunch) => {
@@ -110,23 +118,13 @@ export const createNavigator = (): Navigator => {
       });
       changes.emit();
     },
-    push: async (name, params) => {
-      // A double tap must not push the screen twice.
-      if (isPushPending) {
-        return;
-      }
-      isPushPending = true;
-      try {
-        await Navigation.push(activeTab, {
+    push: (name, params) =>
+      runCommand('push', () =>
+        Navigation.push(activeTab, {
           component: {name, passProps: {rootTab: null, params}},
-        });
-      } finally {
-        isPushPending = false;
-      }
-    },
-    pop: () => {
-      Navigation.pop(activeTab);
-    },
+        }),
+      ),
+    pop: () => runCommand('pop', () => Navigation.pop(activeTab)),
     getActiveTab: () => activeTab,
     getVisibleScreenId: () => visibleScreenId,
     onChange: changes.subscribe,

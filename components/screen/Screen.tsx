@@ -1,9 +1,12 @@
 import {useContext, type PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, View} from 'react-native';
 import {ScreenContext} from '../../helpers/screenState';
 import {createStylesHook} from '../../helpers/theme';
 import {TabBar} from './TabBar';
 import {TopBar, type TopBarProps} from './TopBar';
+
+// On Android, react-native-navigation already pads the screen for the keyboard.
+const keyboardBehavior = Platform.OS === 'ios' ? 'padding' : undefined;
 
 /** The frame of every screen: the top bar, the content and, on a tab's root, the tab bar. */
 export const Screen = ({
@@ -13,7 +16,7 @@ export const Screen = ({
   const styles = useStyles();
   const {rootTab} = useContext(ScreenContext);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior={keyboardBehavior} style={styles.screen}>
       <TopBar {...topBarProps} />
       <View style={styles.content}>{children}</View>
       {rootTab !== null && <TabBar activeTab={rootTab} />}

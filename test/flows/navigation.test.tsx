@@ -34,3 +34,16 @@ test('a double tap opens a screen once', async () => {
 
   expect(getScreen().getByRole('tab', {name: 'Wi-Fi'})).toBeSelected();
 });
+
+test('a double tap on Back closes one screen', async () => {
+  await pressButton('Settings');
+  await pressButton('Disclaimer');
+  const backButton = getScreen().getByRole('button', {name: 'Back'});
+  fireEvent.press(backButton);
+  fireEvent.press(backButton);
+  await advanceTime(50);
+
+  expect(
+    getScreen().getByRole('heading', {name: 'Settings'}),
+  ).toBeOnTheScreen();
+});
