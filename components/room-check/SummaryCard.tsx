@@ -50,6 +50,7 @@ export const SummaryCard = ({
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 14},
-  text: {flex: 1, gap: 1},
+  // With large text, the verdict wraps below the icon instead of breaking mid-word.
+  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 14},
+  text: {flexShrink: 1, gap: 1},
 });

@@ -147,6 +147,17 @@ test('a page whose photo never loads is not captured', async () => {
   ).toBeOnTheScreen();
 });
 
+test('a page is not captured while the app is in the background', async () => {
+  await seedScan(phone, 'wifi');
+  await openReport();
+  await changePhone(() => phone.appLifecycle.setInForeground(false));
+  await createReport();
+
+  expect(
+    getScreen().getByText('The report couldn’t be created'),
+  ).toBeOnTheScreen();
+});
+
 test('Retry creates the report after a failed capture', async () => {
   jest
     .spyOn(phone.viewCapture, 'captureJpeg')

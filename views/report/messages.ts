@@ -44,7 +44,7 @@ export const messages = {
   ready: {
     title: 'Your report is ready',
     describeFile: (pageCount: number, byteCount: number) =>
-      `PDF · ${formatCount(pageCount, 'page')} · ${Math.max(0.1, byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB`,
+      `PDF · ${formatCount(pageCount, 'page')} · ${Math.max(0.1, byteCount / BYTES_PER_MEGABYTE).toFixed(1)}\u00A0MB`,
     preview: 'First page of the report',
     share: 'Share PDF',
     shareFailed: {

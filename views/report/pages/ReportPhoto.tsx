@@ -6,8 +6,8 @@ import {radii} from '../../../helpers/theme';
 import {BODY_WIDTH} from './pageLayout';
 import {PhotoLoadContext} from './photoLoadContext';
 
-/** Leaves room on one page for the scan's heading and verdict. */
-const MAX_PHOTO_HEIGHT = 600;
+/** Leaves room on one page for the scan's heading, verdict and first markers. */
+const MAX_PHOTO_HEIGHT = 520;
 
 export const ReportPhoto = ({scan}: {scan: Scan}) => {
   const onPhotoLoad = useContext(PhotoLoadContext);

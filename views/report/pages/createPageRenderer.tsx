@@ -68,7 +68,7 @@ export const createPageRenderer = (
       return blocks.map((block, index) => ({
         ...block,
         height: heights[index] ?? 0,
-        isKeptWithNext: block.isKeptWithNext ?? block.type === 'title',
+        isKeptWithNext: block.isKeptWithNext || block.type === 'title',
       }));
     },
 

@@ -70,9 +70,17 @@ export const createScanBlocks = (
   const description = scan
     ? describePrintedResult(scan)
     : unreadableDescription;
-  const verdictBlock = createCardBlock(
-    'verdict',
-    <VerdictCard scan={summary} description={description} />,
+  const bodyBlocks: ReportBlock[] = [
+    createCardBlock(
+      'verdict',
+      <VerdictCard scan={summary} description={description} />,
+    ),
+    ...createResultBlocks(summary, description.blocks),
+  ];
+  // A photo on a page without its heading could be attributed to another scan.
+  const keptBlockCount = Math.max(
+    1,
+    bodyBlocks.findIndex(({hasPhoto}) => hasPhoto),
   );
   return [
     {
@@ -86,10 +94,10 @@ export const createScanBlocks = (
         />
       ),
     },
-    {...verdictBlock, isKeptWithNext: true},
-    ...createResultBlocks(summary, description.blocks).map(block => ({
+    ...bodyBlocks.map((block, index) => ({
       ...block,
       runningTitle,
+      isKeptWithNext: index < keptBlockCount,
     })),
   ];
 };
