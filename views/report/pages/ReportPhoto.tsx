@@ -7,7 +7,7 @@ import {BODY_WIDTH} from './pageLayout';
 import {PhotoLoadContext} from './photoLoadContext';
 
 /** Leaves room on one page for the scan's heading, verdict and first markers. */
-const MAX_PHOTO_HEIGHT = 520;
+const MAX_PHOTO_HEIGHT = 490;
 
 export const ReportPhoto = ({scan}: {scan: Scan}) => {
   const onPhotoLoad = useContext(PhotoLoadContext);
