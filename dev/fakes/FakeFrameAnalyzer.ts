@@ -28,17 +28,12 @@ export const simulatedResponses = {
 export class FakeFrameAnalyzer implements FrameAnalyzer {
   /** When null, tests get the fixed box and the preview uses the real backend. */
   response: SimulatedResponse | null = null;
-  isReachable = true;
   sentFrames: string[] = [];
 
   constructor(private clock: Clock) {}
 
   sendFrame = (jpegBase64: string, signal: AbortSignal) =>
     new Promise<AnalysisResponse>((resolve, reject) => {
-      if (!this.isReachable) {
-        reject(new Error('FakeFrameAnalyzer: isReachable is false.'));
-        return;
-      }
       this.sentFrames.push(jpegBase64);
       const {delayMs, ...response} = this.response ?? fixedBox;
       const cancelTimer = this.clock.startTimer(delayMs, () =>

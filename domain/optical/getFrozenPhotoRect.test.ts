@@ -36,3 +36,7 @@ test('a frame shrinks to fit when the crop would hide a point', () => {
     height: 400,
   });
 });
+
+test('a frame moves up no further than to its bottom edge', () => {
+  expect(getRect([{x: 0.5, y: 0.9}]).y).toBe(-400);
+});

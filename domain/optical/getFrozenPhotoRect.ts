@@ -1,5 +1,6 @@
 import type {ImageSize} from './annotations';
 import {
+  clamp,
   containsPoint,
   getContainRect,
   getCoverRect,
@@ -24,11 +25,12 @@ const insetRect = ({x, y, width, height}: Rect): Rect => ({
   height: height - 2 * MARGIN_PT,
 });
 
-/** Moves `photoRect` so that the points are centred vertically in `area`, but never down. */
+/** Moves `photoRect` up to centre the points in `area`, as far as it still fills `area`. */
 const raiseRect = (photoRect: Rect, points: Point[], area: Rect): Rect => {
   const ys = points.map(point => toViewPoint(point, photoRect).y);
   const centerY = (Math.min(...ys) + Math.max(...ys)) / 2;
-  const distance = Math.max(0, centerY - (area.y + area.height / 2));
+  const maxDistance = photoRect.y + photoRect.height - (area.y + area.height);
+  const distance = clamp(centerY - (area.y + area.height / 2), 0, maxDistance);
   return {...photoRect, y: photoRect.y - distance};
 };
 

@@ -33,3 +33,9 @@ test('a label does not cover an earlier one', () => {
     {y: 153},
   ]);
 });
+
+test('a label is omitted rather than detached from its box', () => {
+  const box = {x: 40, y: 100, height: 20};
+
+  expect(getLabels(box, box, box, box)[3]).toBeNull();
+});

@@ -15,9 +15,11 @@ const listPositions = (box: Rect, label: ImageSize, bounds: Rect): Rect[] => {
   const outsideYs = [box.y - rowHeight, box.y + box.height + GAP_PT].filter(
     y => y >= bounds.y && y <= maxY,
   );
-  const insideYs = [0, 1, 2].map(rowIndex =>
-    clamp(box.y + GAP_PT + rowIndex * rowHeight, bounds.y, maxY),
-  );
+  const insideYs = [0, 1, 2]
+    .filter(rowIndex => rowIndex * rowHeight < box.height)
+    .map(rowIndex =>
+      clamp(box.y + GAP_PT + rowIndex * rowHeight, bounds.y, maxY),
+    );
   const width = Math.min(label.width, bounds.width);
   const x = clamp(box.x, bounds.x, bounds.x + bounds.width - width);
   return [...outsideYs, ...insideYs].map(y => ({...label, x, y, width}));

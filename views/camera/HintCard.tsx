@@ -1,5 +1,11 @@
 import type {PropsWithChildren} from 'react';
-import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  ActivityIndicator,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/icons/Icon';
 import {radii, useTheme} from '../../helpers/theme';
@@ -14,7 +20,10 @@ interface HintCardProps {
   isDimmed?: boolean;
 }
 
-/** Scrolls when large text leaves it too little room. */
+const LARGE_FONT_SCALE = 1.3;
+const MAX_LARGE_TEXT_HEIGHT_FRACTION = 0.18;
+
+/** With large text it scrolls, so that the picture stays visible. */
 export const HintCard = ({
   hint: {title, text, isWarning},
   isBusy,
@@ -22,10 +31,18 @@ export const HintCard = ({
   children,
 }: PropsWithChildren<HintCardProps>) => {
   const theme = useTheme();
+  const {height, fontScale} = useWindowDimensions();
+  const maxHeight =
+    fontScale > LARGE_FONT_SCALE
+      ? height * MAX_LARGE_TEXT_HEIGHT_FRACTION
+      : undefined;
   const textColor = isDimmed ? 'textSecondary' : 'text';
   useAnnouncement(`${title} ${text}`);
   return (
-    <ScrollView style={styles.card} contentContainerStyle={styles.content}>
+    <ScrollView
+      persistentScrollbar
+      style={[styles.card, {maxHeight}]}
+      contentContainerStyle={styles.content}>
       <View accessible style={styles.row}>
         {isBusy && <ActivityIndicator color={theme[textColor]} />}
         {isWarning && <Icon name="alert" color={theme.warning} />}

@@ -1,4 +1,4 @@
-import {getCoverRect, type Point} from '../../../domain/optical/photoGeometry';
+import type {Point} from '../../../domain/optical/photoGeometry';
 import type {CameraPreviewProps} from '../../../services/Camera';
 import type {FakeCamera} from '../../fakes/FakeCamera';
 import {drawRoom, ROOM_SIZE} from './drawRoom';
@@ -51,25 +51,26 @@ const drawLighting = (context: Context, scene: Scene) => {
   }
 };
 
-/** Resizes `canvas` to a 3:4 frame and draws what the camera sees. */
+/** Resizes `canvas` to the aspect ratio of the room or the photo, and draws what the camera sees. */
 export const drawScene = (
   canvas: HTMLCanvasElement,
   longSidePx: number,
   scene: Scene,
 ): Context => {
-  canvas.width = Math.round((longSidePx * width) / height);
-  canvas.height = longSidePx;
+  const source = scene.photo ?? ROOM_SIZE;
+  const fitScale = longSidePx / Math.max(source.width, source.height);
+  canvas.width = Math.round(source.width * fitScale);
+  canvas.height = Math.round(source.height * fitScale);
   const context = canvas.getContext('2d') as Context;
-  const scale = (longSidePx / height) * scene.zoom;
+  const scale = fitScale * scene.zoom;
   context.translate(canvas.width / 2, canvas.height / 2);
   context.scale(scene.position === 'front' ? -scale : scale, scale);
-  context.translate(-width / 2, -height / 2);
+  context.translate(-source.width / 2, -source.height / 2);
   if (scene.photo === null) {
     drawRoom(context);
     drawLighting(context, scene);
   } else {
-    const rect = getCoverRect(scene.photo, {...ROOM_SIZE, x: 0, y: 0});
-    context.drawImage(scene.photo, rect.x, rect.y, rect.width, rect.height);
+    context.drawImage(scene.photo, 0, 0);
   }
   return context;
 };
