@@ -1,4 +1,4 @@
-import {NativeModules, Platform} from 'react-native';
+import {AppState, NativeModules, Platform} from 'react-native';
 
 const grantedPermissions = new Set();
 const request = jest.fn();
@@ -29,12 +29,42 @@ beforeEach(() => {
   jest.restoreAllMocks();
   grantedPermissions.clear();
   request.mockReset();
+  AppState.currentState = 'active';
+  AppState.addEventListener = jest.fn(() => ({remove: () => {}}));
 });
 
 test('isGranted shows no prompt', async () => {
   await permissions.isGranted('camera');
 
   expect(request).not.toHaveBeenCalled();
+});
+
+test('a request settles only after the app has resumed', async () => {
+  AppState.currentState = 'background';
+  const onSettled = jest.fn();
+  permissions.requestPermission('camera').then(onSettled);
+  await new Promise(setImmediate);
+  expect(onSettled).not.toHaveBeenCalled();
+
+  AppState.currentState = 'active';
+  AppState.addEventListener.mock.calls[0][1]('active');
+  await new Promise(setImmediate);
+  expect(onSettled).toHaveBeenCalledWith(false);
+});
+
+test('a second request waits until the first prompt is answered', async () => {
+  let answerPrompt;
+  request.mockReturnValueOnce(new Promise(resolve => (answerPrompt = resolve)));
+  const requests = [
+    permissions.requestPermission('camera'),
+    permissions.requestPermission('location'),
+  ];
+  await new Promise(setImmediate);
+  expect(request).toHaveBeenCalledTimes(1);
+
+  answerPrompt('blocked');
+  await Promise.all(requests);
+  expect(request).toHaveBeenCalledTimes(2);
 });
 
 describe('on iOS', () => {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {Platform} from 'react-native';
 import {
   checkMultiple,
@@ -8,6 +9,7 @@ import {
   type Permission,
 } from 'react-native-permissions';
 import type {PermissionName, Permissions} from '../services/Permissions';
+import {appLifecycle} from './appLifecycle';
 
 interface PermissionGroup {
   required: Permission[];
@@ -48,6 +50,23 @@ const isGranted = async (name: PermissionName): Promise<boolean> => {
   return required.every(permission => statuses[permission] === RESULTS.GRANTED);
 };
 
+// Android's prompt backgrounds the app, and its result can arrive before the
+// app has resumed. A scan that started then would stop at once.
+const waitUntilInForeground = () =>
+  new Promise<void>(resolve => {
+    const resolveInForeground = () => {
+      if (appLifecycle.isInForeground()) {
+        unsubscribe();
+        resolve();
+      }
+    };
+    const unsubscribe = appLifecycle.onChange(resolveInForeground);
+    resolveInForeground();
+  });
+
+// The Android activity keeps one listener, so an overlapped request would never settle.
+const enqueueRequest = pLimit(1);
+
 const requestPermission = async (name: PermissionName): Promise<boolean> => {
   // A second request would ask a user who chose approximate location to upgrade.
   if (await isGranted(name)) {
@@ -55,6 +74,7 @@ const requestPermission = async (name: PermissionName): Promise<boolean> => {
   }
   const {required, optional = []} = getPermissionGroups()[name];
   await requestMultiple([...required, ...optional]);
+  await waitUntilInForeground();
   // On iOS the request's result is `unavailable` while Bluetooth is switched
   // off, whereas a check reads only the authorization.
   return isGranted(name);
@@ -62,6 +82,6 @@ const requestPermission = async (name: PermissionName): Promise<boolean> => {
 
 export const permissions: Permissions = {
   isGranted,
-  requestPermission,
+  requestPermission: name => enqueueRequest(requestPermission, name),
   openAppSettings: () => openSettings('application'),
 };
