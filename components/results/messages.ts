@@ -55,6 +55,10 @@ const limitations: Record<ScanLimitation, {title: string; text: string}> = {
     title: 'The network changed during the scan',
     text: 'What was found until then is kept. Join the room’s Wi-Fi and scan again.',
   },
+  noAdvertisements: {
+    title: 'No Bluetooth device was heard',
+    text: 'That is unusual indoors, so the scan may not have worked. Turn Bluetooth off and on, then scan again.',
+  },
   bluetoothInterrupted: {
     title: 'Bluetooth stopped during the scan',
     text: 'What was found until then is kept. Turn it on and scan again.',

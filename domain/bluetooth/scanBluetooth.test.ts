@@ -70,3 +70,13 @@ test('a scan that starts in the background ends at once', () => {
 
   expect(services.bluetooth.isScanning()).toBe(false);
 });
+
+test('a full scan that hears no device reports that as a limitation', () => {
+  services.bluetooth.advertisers = [];
+  startScan();
+  jest.advanceTimersByTime(30_000);
+
+  expect(onEnd.mock.calls).toMatchObject([
+    [{limitations: ['noAdvertisements']}],
+  ]);
+});

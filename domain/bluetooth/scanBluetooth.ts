@@ -52,7 +52,11 @@ export const scanBluetooth = (
     };
     subscriptions.push(
       clock.startTimer(durationMs, () =>
-        endScan({status: 'complete', limitations: []}),
+        endScan({
+          status: 'complete',
+          limitations:
+            table.getDevices().length === 0 ? ['noAdvertisements'] : [],
+        }),
       ),
       startInterval(clock, UPDATE_INTERVAL_MS, reportProgress),
     );

@@ -7,6 +7,7 @@ export const scanLimitations = [
   'discoveryFailed',
   'wifiLost',
   'networkChanged',
+  'noAdvertisements',
   'bluetoothInterrupted',
   'appBackgrounded',
 ] as const;

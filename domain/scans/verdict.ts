@@ -7,6 +7,7 @@ export type Verdict =
 const visibilityLimitations: ScanLimitation[] = [
   'fewDevices',
   'socketsBlocked',
+  'noAdvertisements',
 ];
 
 /** A scan that could not look must not read like one that found nothing. */

@@ -8,7 +8,6 @@ import type {ScanResult} from '../../../domain/scans/scanResult';
 import {formatDuration, joinWithDots} from '../../../helpers/format';
 import {Footnote} from '../../Footnote';
 import {createCardBlock} from '../../lists/blocks';
-import {Notice} from '../../Notice';
 import type {ResultDescription} from '../describeResult';
 import {messages as resultMessages} from '../messages';
 import {createDeviceBlocks} from './createDeviceBlocks';
@@ -47,16 +46,7 @@ export const describeBluetoothResult = (
       ...createDeviceBlocks(messages.groups.unknown, scan, unknownDevices),
       ...(nearestUnknown ? [createNoteBlock(messages.unknownNote)] : []),
       ...createDeviceBlocks(messages.groups.other, scan, getDevices(null)),
-      devices.length > 0
-        ? createNoteBlock(messages.distanceNote)
-        : createCardBlock(
-            'noDevices',
-            <Notice
-              icon="bluetooth"
-              color="textSecondary"
-              {...messages.noDevices}
-            />,
-          ),
+      ...(devices.length > 0 ? [createNoteBlock(messages.distanceNote)] : []),
     ],
     findings: [
       ...cameras.map(device => describeCamera(scan, device)),

@@ -68,10 +68,6 @@ export const messages = {
     'Unknown devices are usually harmless: phones, earbuds and sensors often give no name.',
   distanceNote:
     'Distances are rough. Walls and furniture make a device seem further away.',
-  noDevices: {
-    title: 'No Bluetooth device was heard',
-    text: 'Devices that are asleep or already connected stay silent.',
-  },
   formatRssi: (rssi: number) => `−${Math.abs(rssi)} dBm`,
   formatDistance,
   formatApproximateDistance,
