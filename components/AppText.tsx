@@ -1,4 +1,6 @@
+import {useContext} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
+import {PrintContext} from '../helpers/printContext';
 import {useTheme, type ThemeColor} from '../helpers/theme';
 
 export const textVariants = StyleSheet.create({
@@ -29,8 +31,10 @@ export const AppText = ({
   ...textProps
 }: AppTextProps) => {
   const theme = useTheme();
+  const isPrinted = useContext(PrintContext);
   return (
     <Text
+      allowFontScaling={!isPrinted}
       maxFontSizeMultiplier={2}
       {...textProps}
       style={[

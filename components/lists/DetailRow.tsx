@@ -1,25 +1,22 @@
 import {StyleSheet, View} from 'react-native';
 import {isolateDirection} from '../../helpers/format';
+import {useHasLargeText} from '../../helpers/useHasLargeText';
 import {AppText} from '../AppText';
 
-export const DetailRow = ({label, value}: {label: string; value: string}) => (
-  <View accessible style={styles.row}>
-    <AppText color="textSecondary" style={styles.label}>
-      {label}
-    </AppText>
-    <AppText selectable style={styles.value}>
-      {isolateDirection(value)}
-    </AppText>
-  </View>
-);
+export const DetailRow = ({label, value}: {label: string; value: string}) => {
+  const hasColumns = !useHasLargeText();
+  return (
+    <View accessible style={[styles.row, hasColumns && styles.columns]}>
+      <AppText color="textSecondary">{label}</AppText>
+      <AppText selectable style={hasColumns && styles.valueColumn}>
+        {isolateDirection(value)}
+      </AppText>
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
-  row: {
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-    flexDirection: 'row',
-    gap: 16,
-  },
-  label: {maxWidth: '50%'},
-  value: {flex: 1, textAlign: 'right'},
+  row: {paddingHorizontal: 14, paddingVertical: 12},
+  columns: {flexDirection: 'row', gap: 16},
+  valueColumn: {flex: 1, textAlign: 'right'},
 });

@@ -2,6 +2,7 @@ import {useContext, type ReactNode} from 'react';
 import {StyleSheet, View, type AccessibilityProps} from 'react-native';
 import {PrintContext} from '../../helpers/printContext';
 import {useTheme, type ThemeColor} from '../../helpers/theme';
+import {useHasLargeText} from '../../helpers/useHasLargeText';
 import {AppText} from '../AppText';
 import type {BadgeProps} from '../Badge';
 import {BadgeRow} from '../BadgeRow';
@@ -42,6 +43,7 @@ export const ListRow = ({
 }: ListRowProps) => {
   const theme = useTheme();
   const isPrinted = useContext(PrintContext);
+  const hasLargeText = useHasLargeText();
   const isPressable = onPress !== undefined && !isPrinted;
   const chevron = isPressable && (
     <Icon name="chevron" color={theme.textSecondary} size={18} />
@@ -49,7 +51,8 @@ export const ListRow = ({
 
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} color={iconColor} />)}
+      {leading ??
+        (icon && !hasLargeText && <IconTile icon={icon} color={iconColor} />)}
       <View style={styles.text}>
         <AppText
           variant="label"

@@ -1,12 +1,10 @@
 import type {PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
 import type {ScanSummary} from '../../domain/scans/scan';
-import {AppText} from '../AppText';
 import {IconTile} from '../icons/IconTile';
 import {toolIcons} from '../icons/toolIcons';
-import {Card} from '../lists/Card';
 import type {ResultDescription} from './describeResult';
 import {describeVerdict} from './describeVerdict';
+import {HEADLINE_ICON_SIZE, HeadlineCard} from './HeadlineCard';
 
 interface VerdictCardProps {
   scan: ScanSummary;
@@ -23,36 +21,20 @@ export const VerdictCard = ({
   children,
 }: PropsWithChildren<VerdictCardProps>) => {
   const {headline, color} = describeVerdict(scan);
+  const toolIcon = (
+    <IconTile
+      icon={toolIcons[scan.tool]}
+      color={color === 'text' ? 'accent' : color}
+      size={HEADLINE_ICON_SIZE}
+    />
+  );
   return (
-    <Card>
-      <View accessible style={styles.row}>
-        {description.picture ?? (
-          <IconTile
-            icon={toolIcons[scan.tool]}
-            color={color === 'text' ? 'accent' : color}
-            size={60}
-          />
-        )}
-        <View style={styles.text}>
-          <AppText variant="title" color={color}>
-            {headline}
-          </AppText>
-          {[description.summary, note].map(
-            line =>
-              line !== undefined && (
-                <AppText key={line} variant="detail" color="textSecondary">
-                  {line}
-                </AppText>
-              ),
-          )}
-        </View>
-      </View>
+    <HeadlineCard
+      picture={description.picture ?? toolIcon}
+      headline={headline}
+      color={color}
+      lines={note ? [description.summary, note] : [description.summary]}>
       {children}
-    </Card>
+    </HeadlineCard>
   );
 };
-
-const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', gap: 14},
-  text: {flex: 1, gap: 1},
-});

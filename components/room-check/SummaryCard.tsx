@@ -1,12 +1,10 @@
 import type {PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {
   getGroupSteps,
   type RoomCheckProgress,
 } from '../../domain/room-check/progress';
-import {AppText} from '../AppText';
 import {IconTile} from '../icons/IconTile';
-import {Card} from '../lists/Card';
+import {HEADLINE_ICON_SIZE, HeadlineCard} from '../results/HeadlineCard';
 import {describeOutcome, statusColors} from './describeProgress';
 import {messages} from './messages';
 
@@ -25,32 +23,20 @@ export const SummaryCard = ({
       ? messages.describeGroupCount(count, messages.summaryCounts[group])
       : [];
   });
+  const icon = (
+    <IconTile
+      icon={isUnflagged ? 'search' : 'alert'}
+      color={isUnflagged ? 'accent' : color}
+      size={HEADLINE_ICON_SIZE}
+    />
+  );
   return (
-    <Card>
-      <View accessible style={styles.row}>
-        <IconTile
-          icon={isUnflagged ? 'search' : 'alert'}
-          color={isUnflagged ? 'accent' : color}
-          size={60}
-        />
-        <View style={styles.text}>
-          <AppText variant="title" color={isUnflagged ? 'text' : color}>
-            {describeOutcome(progress)}
-          </AppText>
-          {countLines.map(line => (
-            <AppText key={line} variant="detail" color="textSecondary">
-              {line}
-            </AppText>
-          ))}
-        </View>
-      </View>
+    <HeadlineCard
+      picture={icon}
+      headline={describeOutcome(progress)}
+      color={isUnflagged ? 'text' : color}
+      lines={countLines}>
       {children}
-    </Card>
+    </HeadlineCard>
   );
 };
-
-const styles = StyleSheet.create({
-  // With large text, the verdict wraps below the icon instead of breaking mid-word.
-  row: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 14},
-  text: {flexShrink: 1, gap: 1},
-});

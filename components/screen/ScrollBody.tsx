@@ -2,21 +2,32 @@ import type {PropsWithChildren, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from '../../helpers/theme';
 import {useBottomPadding} from '../../helpers/useBottomPadding';
+import {useHasLargeText} from '../../helpers/useHasLargeText';
 
-/** Padded, scrolling screen content. `footer` holds the main action and stays in view. */
+/**
+ * Padded, scrolling screen content. `footer` holds the main action. It stays in
+ * view, except with large text, where it would cover most of the screen.
+ */
 export const ScrollBody = ({
   footer,
   children,
 }: PropsWithChildren<{footer?: ReactNode}>) => {
   const paddingBottom = useBottomPadding();
+  const hasFixedFooter = !useHasLargeText() && Boolean(footer);
   return (
     <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, !footer && {paddingBottom}]}>
+        contentContainerStyle={[
+          styles.content,
+          !hasFixedFooter && {paddingBottom},
+        ]}>
         {children}
+        {!hasFixedFooter && footer}
       </ScrollView>
-      {footer && <View style={[styles.footer, {paddingBottom}]}>{footer}</View>}
+      {hasFixedFooter && (
+        <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
+      )}
     </>
   );
 };

@@ -17,7 +17,7 @@ export const PlanOffer = ({
   plans: Plan[];
   checkout: Checkout;
 }) => {
-  const {isCompact, hasFixedFooter} = usePaywallLayout();
+  const {isCompact} = usePaywallLayout();
   const [period, setPeriod] = useState<PlanPeriod>('month');
   // The store omits a plan that is not on sale.
   const selectedPlan = plans.find(plan => plan.period === period) ?? plans[0];
@@ -26,7 +26,7 @@ export const PlanOffer = ({
   );
 
   return (
-    <ScrollBody footer={hasFixedFooter && actions}>
+    <ScrollBody footer={actions}>
       <PaywallHeader />
       <View
         role="radiogroup"
@@ -44,7 +44,6 @@ export const PlanOffer = ({
         ))}
       </View>
       <StatusLine />
-      {!hasFixedFooter && actions}
     </ScrollBody>
   );
 };

@@ -1,17 +1,14 @@
 import {useContext} from 'react';
-import {useWindowDimensions} from 'react-native';
 import type {BleDevice} from '../../../domain/bluetooth/bleDevice';
 import type {Scan} from '../../../domain/scans/scan';
 import {joinWithDots} from '../../../helpers/format';
 import {PrintContext} from '../../../helpers/printContext';
 import {useServices} from '../../../helpers/services';
+import {useHasLargeText} from '../../../helpers/useHasLargeText';
 import {ListRow} from '../../lists/ListRow';
 import {describeDevice, describeFlagReason} from './describeDevice';
 import {DeviceDistance} from './DeviceDistance';
 import {messages} from './messages';
-
-/** In points at the default text size. A narrower row shows the distance under the name. */
-const MIN_WIDTH_FOR_COLUMNS = 290;
 
 export const BleDeviceRow = ({
   scan,
@@ -22,8 +19,7 @@ export const BleDeviceRow = ({
 }) => {
   const {navigator} = useServices();
   const isPrinted = useContext(PrintContext);
-  const {width, fontScale} = useWindowDimensions();
-  const hasColumns = width / fontScale >= MIN_WIDTH_FOR_COLUMNS;
+  const hasColumns = !useHasLargeText();
   const lines = [
     joinWithDots([device.vendor, messages.formatRssi(device.rssi)]),
   ];
