@@ -41,6 +41,7 @@ export const fixedColors = {
   bar: '#000000',
   activeTab: darkTheme.accent,
   onActiveTab: darkTheme.onAccent,
+  dimmedTab: darkTheme.surfaceRaised,
   inactiveTab: '#8F9BAD',
   inactiveTrack: '#6B778A',
   annotation: '#FF3B45',

@@ -63,6 +63,18 @@ const limitations: Record<ScanLimitation, {title: string; text: string}> = {
     title: 'Bluetooth stopped during the scan',
     text: 'What was found until then is kept. Turn it on and scan again.',
   },
+  noTorch: {
+    title: 'The torch was not available',
+    text: 'A lens only shines back when a light is right beside the camera.',
+  },
+  tooBright: {
+    title: 'The room was too bright',
+    text: 'Night vision only switches on in the dark, so it could not have been seen.',
+  },
+  infraredUnconfirmed: {
+    title: 'This camera may not see infrared',
+    text: 'It did not show a TV remote’s flash. Rely on Lens mode instead.',
+  },
   appBackgrounded: {
     title: 'You left the app during the scan',
     text: 'What was found until then is kept. Keep the app open next time.',

@@ -11,7 +11,13 @@ import {Icon} from '../icons/Icon';
 const SIZE = 68;
 const PRESSED_SCALE = 0.88;
 
-export const RaisedTabIcon = ({isPressed}: {isPressed: boolean}) => {
+export const RaisedTabIcon = ({
+  isPressed,
+  isDimmed,
+}: {
+  isPressed: boolean;
+  isDimmed: boolean;
+}) => {
   const scale = useSharedValue(1);
   useEffect(
     () =>
@@ -25,8 +31,12 @@ export const RaisedTabIcon = ({isPressed}: {isPressed: boolean}) => {
   );
   const scaling = useAnimatedStyle(() => ({transform: [{scale: scale.get()}]}));
   return (
-    <Animated.View style={[styles.circle, scaling]}>
-      <Icon name="camera" color={fixedColors.onActiveTab} size={28} />
+    <Animated.View style={[styles.circle, isDimmed && styles.dimmed, scaling]}>
+      <Icon
+        name="camera"
+        color={isDimmed ? fixedColors.activeTab : fixedColors.onActiveTab}
+        size={28}
+      />
     </Animated.View>
   );
 };
@@ -42,4 +52,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  dimmed: {backgroundColor: fixedColors.dimmedTab},
 });

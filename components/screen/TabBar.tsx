@@ -20,7 +20,13 @@ const tabIcons: Record<TabName, IconName> = {
 };
 
 /** Its bounds include the raised button, because Android drops touches outside a parent. */
-export const TabBar = ({activeTab}: {activeTab: TabName}) => {
+export const TabBar = ({
+  activeTab,
+  isDimmed,
+}: {
+  activeTab: TabName;
+  isDimmed: boolean;
+}) => {
   const {navigator} = useServices();
   const insets = useSafeAreaInsets();
   return (
@@ -42,7 +48,7 @@ export const TabBar = ({activeTab}: {activeTab: TabName}) => {
             return (
               <>
                 {tab === 'Camera' ? (
-                  <RaisedTabIcon isPressed={pressed} />
+                  <RaisedTabIcon isPressed={pressed} isDimmed={isDimmed} />
                 ) : (
                   <View style={styles.icon}>
                     <Icon name={tabIcons[tab]} color={color} />

@@ -1,13 +1,12 @@
 import type {PropsWithChildren} from 'react';
 import {AccessGate} from '../access/AccessGate';
-import {Screen} from './Screen';
-import type {TopBarProps} from './TopBar';
+import {Screen, type ScreenProps} from './Screen';
 
 /** A tool's frame, which shows the access gate instead of the tool. */
 export const ToolScreen = ({
   isGated,
   children,
-  ...topBarProps
-}: PropsWithChildren<TopBarProps & {isGated: boolean}>) => (
-  <Screen {...topBarProps}>{isGated ? <AccessGate /> : children}</Screen>
+  ...screenProps
+}: PropsWithChildren<ScreenProps & {isGated: boolean}>) => (
+  <Screen {...screenProps}>{isGated ? <AccessGate /> : children}</Screen>
 );

@@ -10,6 +10,9 @@ export const scanLimitations = [
   'noAdvertisements',
   'bluetoothInterrupted',
   'appBackgrounded',
+  'noTorch',
+  'tooBright',
+  'infraredUnconfirmed',
 ] as const;
 
 export type ScanLimitation = (typeof scanLimitations)[number];

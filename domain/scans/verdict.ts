@@ -8,6 +8,9 @@ const visibilityLimitations: ScanLimitation[] = [
   'fewDevices',
   'socketsBlocked',
   'noAdvertisements',
+  'noTorch',
+  'tooBright',
+  'infraredUnconfirmed',
 ];
 
 /** A scan that could not look must not read like one that found nothing. */

@@ -161,6 +161,7 @@ describe('IR mode', () => {
     await pressButton('Save as inconclusive');
 
     expectText('Inconclusive');
+    expectText('The room was too bright');
   });
 
   test('Save warns after the remote did not flash', async () => {
@@ -290,6 +291,16 @@ describe('problems', () => {
     await pressButton('Retry');
 
     expect(getScreen().getByRole('button', {name: 'Save'})).toBeEnabled();
+  });
+
+  test('a look without a torch or markers is saved as inconclusive', async () => {
+    phone.camera.status = {state: 'ready', hasTorch: false, maxZoom: 1};
+    await openCamera(phone);
+    await pressButton('Save');
+    await pressButton('Save as inconclusive');
+
+    expectText('Inconclusive');
+    expectText('The torch was not available');
   });
 
   test('without a torch, the hint says so and Find glints is absent', async () => {

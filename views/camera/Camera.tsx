@@ -51,6 +51,7 @@ export const Camera = ({
         }
         subtitle={isAiResultSaved ? messages.ai.resultSaved : undefined}
         isGated={session.isGated}
+        isDimmed={mode === 'ir' && session.phase === 'running'}
         actions={isCompact && modeSwitch}
         onBack={() => confirmLeave(navigator.pop)}>
         <CameraContent

@@ -34,22 +34,20 @@ export const MarkerMode = ({
   const [isTorchEnabled, setIsTorchEnabled] = useState(true);
   const [isRemoteCheckOpen, setIsRemoteCheckOpen] = useState(false);
   const [hasFailedRemoteCheck, setHasFailedRemoteCheck] = useState(false);
-  const saving = useMarkerSaving(
-    tool,
-    session,
-    markedFrame,
+  const {status} = camera;
+  const canUseTorch =
+    tool === 'lens' && status.state === 'ready' && status.hasTorch;
+  const isTorchMissing = tool === 'lens' && camera.isReady && !canUseTorch;
+  const saving = useMarkerSaving(tool, session, markedFrame, {
     hasFailedRemoteCheck,
-  );
+    isTorchMissing,
+  });
 
   if (camera.isUnavailable && markedFrame.frozen === null) {
     return (
       <CameraUnavailable mode={tool} camera={camera} topInset={topInset} />
     );
   }
-
-  const {status} = camera;
-  const canUseTorch =
-    tool === 'lens' && status.state === 'ready' && status.hasTorch;
 
   const finishRemoteCheck = (isFlashVisible: boolean) => {
     setIsRemoteCheckOpen(false);
@@ -69,7 +67,7 @@ export const MarkerMode = ({
       tool={tool}
       markedFrame={markedFrame}
       isCameraReady={camera.isReady || markedFrame.frozen !== null}
-      isTorchMissing={tool === 'lens' && camera.isReady && !canUseTorch}
+      isTorchMissing={isTorchMissing}
       isTorchEnabled={isTorchEnabled}
       onToggleTorch={() => setIsTorchEnabled(!isTorchEnabled)}
       onStartRemoteCheck={() => setIsRemoteCheckOpen(true)}

@@ -29,6 +29,11 @@ const tooBright = createWarning(
   'Night vision only switches on in the dark. Turn off the lights and close the curtains.',
 );
 
+const noTorch = createWarning(
+  'The torch is not available',
+  'Hold another light right beside the phone, and tap any bright dot.',
+);
+
 const markerHints = {
   lens: {
     title: 'Move slowly. Tap any bright dot.',
@@ -38,10 +43,7 @@ const markerHints = {
     title: 'Darken the room. Tap any glowing dot.',
     text: 'Point the screen side at the room. Night vision glows white or purple.',
   },
-  noTorch: createWarning(
-    'The torch is not available',
-    'Hold another light right beside the phone, and tap any bright dot.',
-  ),
+  noTorch,
   busy: {
     title: 'Hold still…',
     text: 'Keep the phone pointed at the same spot.',
@@ -52,7 +54,7 @@ const markerHints = {
   },
   noHighlights: {
     title: 'No glint stood out from here',
-    text: 'A lens only shines back when you face it. Try another angle.',
+    text: 'A lens only shines back when you face it. Try another angle, with a lamp on.',
   },
   noInfraredSources: {
     title: 'No glowing point stood out from here',
@@ -111,6 +113,7 @@ export const messages = {
     no: 'No flash',
   },
   inconclusiveSave: {
+    noTorch,
     tooBright,
     infraredUnconfirmed,
     confirm: 'Save as inconclusive',

@@ -8,7 +8,7 @@ import type {MarkerTool} from './cameraMode';
 import type {CameraSession} from './useCameraSession';
 import type {MarkedFrame} from './useMarkedFrame';
 
-type InconclusiveReason = 'tooBright' | 'infraredUnconfirmed';
+type InconclusiveReason = 'noTorch' | 'tooBright' | 'infraredUnconfirmed';
 
 const createOutcome = (
   tool: MarkerTool,
@@ -23,7 +23,10 @@ export const useMarkerSaving = (
   tool: MarkerTool,
   {setUnsavedOutcome, finishScan}: CameraSession,
   {frozen, points, freezeFrame}: MarkedFrame,
-  hasFailedRemoteCheck: boolean,
+  {
+    hasFailedRemoteCheck,
+    isTorchMissing,
+  }: {hasFailedRemoteCheck: boolean; isTorchMissing: boolean},
 ) => {
   const [inconclusiveReason, setInconclusiveReason] =
     useState<InconclusiveReason | null>(null);
@@ -42,8 +45,11 @@ export const useMarkerSaving = (
   const getInconclusiveReason = (
     frame: CameraFrame,
   ): InconclusiveReason | null => {
-    if (tool !== 'ir' || points.length > 0) {
+    if (points.length > 0) {
       return null;
+    }
+    if (tool === 'lens') {
+      return isTorchMissing ? 'noTorch' : null;
     }
     if (hasFailedRemoteCheck) {
       return 'infraredUnconfirmed';
@@ -70,10 +76,10 @@ export const useMarkerSaving = (
     inconclusiveReason,
     clearInconclusiveReason: () => setInconclusiveReason(null),
     saveAsInconclusive: () => {
-      if (frozen !== null) {
+      if (frozen !== null && inconclusiveReason !== null) {
         finishScan({
           ...createOutcome(tool, frozen.frame, []),
-          status: 'stopped',
+          limitations: [inconclusiveReason],
         });
       }
     },

@@ -1,7 +1,5 @@
-import {useContext} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Scan} from '../../../domain/scans/scan';
-import {PrintContext} from '../../../helpers/printContext';
 import {useServices} from '../../../helpers/services';
 import {fixedColors, radii} from '../../../helpers/theme';
 import {Touchable} from '../../controls/Touchable';
@@ -9,17 +7,9 @@ import {Icon} from '../../icons/Icon';
 import {AnnotatedPhoto} from './AnnotatedPhoto';
 import {messages} from './messages';
 
-/** The photo in a result. On screen it opens the viewer. */
+/** The photo in a result. It opens the viewer. */
 export const PhotoCard = ({scan}: {scan: Scan}) => {
   const {navigator} = useServices();
-  const isPrinted = useContext(PrintContext);
-  if (isPrinted) {
-    return (
-      <View style={styles.card}>
-        <AnnotatedPhoto scan={scan} />
-      </View>
-    );
-  }
   return (
     <Touchable
       aria-label={messages.openPhoto}

@@ -14,9 +14,12 @@ import {MarkerNumber} from './MarkerNumber';
 import {messages} from './messages';
 import {PhotoCard} from './PhotoCard';
 
+/** The report replaces this block with one that reports when the photo has loaded. */
+export const PHOTO_BLOCK_KEY = 'photo';
+
 const createPhotoBlock = (scan: Scan): Block =>
   createCardBlock(
-    'photo',
+    PHOTO_BLOCK_KEY,
     scan.imagePath === null ? (
       <Footnote text={messages.photoNotSaved} />
     ) : (

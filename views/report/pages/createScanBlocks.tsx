@@ -4,6 +4,7 @@ import {
   describeResult,
   type ResultDescription,
 } from '../../../components/results/describeResult';
+import {PHOTO_BLOCK_KEY} from '../../../components/results/photo/describePhotoResult';
 import {VerdictCard} from '../../../components/results/VerdictCard';
 import {messages as sharingMessages} from '../../../components/sharing/messages';
 import type {Scan, ScanSummary} from '../../../domain/scans/scan';
@@ -19,9 +20,6 @@ import {describeScanHeading} from './describeScanHeading';
 import type {ReportBlock} from './reportContent';
 import {ReportHeading} from './ReportHeading';
 import {ReportPhoto} from './ReportPhoto';
-
-/** The key of the photo among the blocks of a camera result. */
-const PHOTO_BLOCK_KEY = 'photo';
 
 const describeCircumstances = (scan: ScanSummary): string[] =>
   [
