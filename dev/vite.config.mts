@@ -6,16 +6,18 @@ import {defineConfig, type Plugin} from 'vite';
 const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 const moduleTypes = {'.js': 'jsx'} as const;
 
+// The swipeable row is the only library component in use that ships uncompiled worklets.
+const containsWorklets = (filename: string, source: string) =>
+  filename.includes('node_modules')
+    ? filename.endsWith('/ReanimatedSwipeable.js')
+    : /\.tsx?$/.test(filename) &&
+      /react-native-(reanimated|gesture-handler)/.test(source);
+
 const compileWorklets: Plugin = {
   name: 'compile-worklets',
   enforce: 'pre',
   async transform(source, filename) {
-    const isAppSource =
-      /\.tsx?$/.test(filename) && !filename.includes('node_modules');
-    if (
-      !isAppSource ||
-      !/react-native-(reanimated|gesture-handler)/.test(source)
-    ) {
+    if (!containsWorklets(filename, source)) {
       return null;
     }
     const output = await transformAsync(source, {
@@ -42,7 +44,13 @@ export default defineConfig(({mode}) => ({
     alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
     extensions,
   },
-  optimizeDeps: {rolldownOptions: {resolve: {extensions}, moduleTypes}},
+  optimizeDeps: {
+    rolldownOptions: {
+      resolve: {extensions},
+      moduleTypes,
+      plugins: [compileWorklets],
+    },
+  },
   build: {
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
