@@ -69,11 +69,12 @@ export const createNavigator = (): Navigator => {
   let visibleScreenId: string | null = null;
   const pendingCommands = new Set<string>();
 
-  // A double tap must not push or pop twice.
+  // A double tap must not push or pop twice, but the screen that appears may do so at once.
   const runCommand = (name: string, command: () => Promise<unknown>) => {
-    if (!pendingCommands.has(name)) {
-      pendingCommands.add(name);
-      command().finally(() => pendingCommands.delete(name));
+    const key = `${name}:${visibleScreenId}`;
+    if (!pendingCommands.has(key)) {
+      pendingCommands.add(key);
+      command().finally(() => pendingCommands.delete(key));
     }
   };
 
