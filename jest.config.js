@@ -26,6 +26,8 @@ module.exports = {
     '<rootDir>/test/(browser|lan)/',
   ],
   testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${esmPackages.join('|')})/)`],
 };

@@ -6,11 +6,9 @@ import type {
 } from '../services/Navigator';
 import type {Services} from '../services/Services';
 import type {AppStore} from '../store/store';
-import {Advice} from '../views/advice/Advice';
 import {Bluetooth} from '../views/bluetooth/Bluetooth';
 import {BluetoothDevice} from '../views/bluetooth-device/BluetoothDevice';
 import {BluetoothLocator} from '../views/bluetooth-locator/BluetoothLocator';
-import {CountryPicker} from '../views/country-picker/CountryPicker';
 import {History} from '../views/history/History';
 import {Legal} from '../views/legal/Legal';
 import {Magnetic} from '../views/magnetic/Magnetic';
@@ -26,7 +24,14 @@ import {Wifi} from '../views/wifi/Wifi';
 import {WifiDevice} from '../views/wifi-device/WifiDevice';
 import {withProviders} from './withProviders';
 
-// Launch must not evaluate the camera or PDF code.
+// Launch must not evaluate the country table, the camera code or the PDF code.
+const Advice = lazy(async () => ({
+  default: (await import('../views/advice/Advice')).Advice,
+}));
+const CountryPicker = lazy(async () => ({
+  default: (await import('../views/country-picker/CountryPicker'))
+    .CountryPicker,
+}));
 const Camera = lazy(async () => ({
   default: (await import('../views/camera/Camera')).Camera,
 }));

@@ -57,3 +57,30 @@ test('swiping a History row reveals Share', async ({page}) => {
     'Indicators only, not a guarantee',
   );
 });
+
+test('AI mode gets an answer from the real backend', async ({page}) => {
+  await openScenario(page, 'A room with cameras');
+  await getPhone(page).getByRole('tab', {name: 'Camera'}).click();
+  await getPhone(page).getByRole('radio', {name: 'AI'}).click();
+  await pressButton(page, 'Analyze with AI');
+  const response = page.waitForResponse('/analyze');
+  await pressButton(page, 'Agree and analyze');
+
+  expect((await response).status()).toBe(200);
+  await expect(getPhone(page).getByText('Result saved')).toBeVisible();
+});
+
+test('a saved scan becomes a PDF report', async ({page}) => {
+  await openScenario(page, 'History of a journey');
+  await getPhone(page).getByRole('tab', {name: 'History'}).click();
+  await pressButton(page, /Lens · Lisbon/);
+  await pressButton(page, 'Make a PDF report');
+  await pressButton(page, 'Create PDF');
+  await pressButton(page, 'Share PDF');
+
+  // "JVBERi0" is "%PDF-" in base64.
+  await expect(page.locator('#share-sheet a')).toHaveAttribute(
+    'href',
+    /^data:application\/pdf;base64,JVBERi0/,
+  );
+});
