@@ -20,6 +20,11 @@ import {createNavigator} from '../native/navigator';
 
 const START_TIME = new Date('2027-01-10T21:42:00Z');
 const RENDER_INTERVAL_MS = 1000;
+const FRAME_INTERVAL_MS = 40;
+
+// react-native-worklets draws a frame every simulated millisecond under Jest, which is slow to simulate.
+globalThis.requestAnimationFrame = callback =>
+  setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
 
 beforeEach(() => jest.useFakeTimers({now: START_TIME}));
 afterEach(() => jest.clearAllTimers());
