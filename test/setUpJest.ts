@@ -25,6 +25,3 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
     'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   ),
 );
-
-// React's development build captures a stack for every element, and Jest raises the limit to 100 frames.
-Error.stackTraceLimit = 10;
