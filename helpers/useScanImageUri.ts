@@ -1,4 +1,4 @@
-import type {ScanSummary} from '../domain/scans/scan';
+import type {ScanSummary} from '../domain/scans/scanSummary';
 import {selectOpenScan} from '../store/scans';
 import {useAppSelector} from '../store/store';
 import {useServices} from './services';

@@ -5,7 +5,7 @@ import {
 } from '@reduxjs/toolkit';
 import type {RoomCheck} from '../domain/room-check/roomCheck';
 import {compareNewestFirst} from '../domain/scans/history';
-import type {ScanSummary} from '../domain/scans/scan';
+import type {ScanSummary} from '../domain/scans/scanSummary';
 import {selectScanSummaries} from './scans';
 import type {RootState} from './store';
 

@@ -1,4 +1,5 @@
-import {parseScan, parseScanSummary, type Scan} from '../domain/scans/scan';
+import {parseScan, type Scan} from '../domain/scans/scan';
+import {parseScanSummary} from '../domain/scans/scanSummary';
 import type {Services} from '../services/Services';
 import {createRecordStorage} from './recordStorage';
 
@@ -26,11 +27,7 @@ export const createScanRepository = ({
 
     /** Resolves to null when the record is missing or unreadable. */
     loadScan: (id: string) =>
-      records.enqueue(() =>
-        records.read(id, ({summary, result, userOwnedDeviceIds}) =>
-          parseScan({summary, result, userOwnedDeviceIds}),
-        ),
-      ),
+      records.enqueue(() => records.read(id, parseScan)),
 
     saveScan: (scan: Scan, imageBase64: string | null = null) =>
       records.enqueue(async () => {

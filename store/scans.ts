@@ -4,7 +4,8 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import {compareNewestFirst} from '../domain/scans/history';
-import type {Scan, ScanSummary} from '../domain/scans/scan';
+import type {Scan} from '../domain/scans/scan';
+import type {ScanSummary} from '../domain/scans/scanSummary';
 import type {RootState} from './store';
 
 /** A `draft` is still running and is not in History. */

@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import type {ScanSummary} from '../../domain/scans/scan';
+import type {ScanSummary} from '../../domain/scans/scanSummary';
 import {IconTile} from '../icons/IconTile';
 import {toolIcons} from '../icons/toolIcons';
 import type {ResultDescription} from './describeResult';

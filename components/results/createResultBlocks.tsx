@@ -1,4 +1,4 @@
-import type {ScanSummary} from '../../domain/scans/scan';
+import type {ScanSummary} from '../../domain/scans/scanSummary';
 import {createCardBlock, type Block} from '../lists/blocks';
 import {Notice} from '../Notice';
 import {describeLimitations} from './describeVerdict';

@@ -1,4 +1,4 @@
-import type {ScanSummary} from '../../domain/scans/scan';
+import type {ScanSummary} from '../../domain/scans/scanSummary';
 import {getVerdict, type Verdict} from '../../domain/scans/verdict';
 import type {ThemeColor} from '../../helpers/theme';
 import {messages} from './messages';

@@ -1,4 +1,4 @@
-import type {ScanSummary} from '../scans/scan';
+import type {ScanSummary} from '../scans/scanSummary';
 
 // Every page is an image, and the whole file is held in memory until it is shared.
 export const MAX_SCAN_COUNT = 20;

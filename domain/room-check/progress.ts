@@ -1,4 +1,4 @@
-import type {ScanSummary} from '../scans/scan';
+import type {ScanSummary} from '../scans/scanSummary';
 import {getVerdict, type Verdict} from '../scans/verdict';
 import type {RoomCheck, StepAnswer} from './roomCheck';
 import {isOptionalStep, stepIds, type StepId} from './steps';

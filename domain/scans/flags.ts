@@ -1,5 +1,6 @@
 import {isDeviceFlagged} from '../wifi/networkDevice';
-import {isUserOwned, type Scan, type ScanSummary} from './scan';
+import {isUserOwned, type Scan} from './scan';
+import type {ScanSummary} from './scanSummary';
 
 type FlagTotals = Pick<ScanSummary, 'flagCount' | 'hasCameraEvidence'>;
 

@@ -1,5 +1,5 @@
 import {getLocalStartTime, type ZonedTime} from '../localTime';
-import type {ScanSummary} from './scan';
+import type {ScanSummary} from './scanSummary';
 
 type RoomCheckSummary = ZonedTime & {id: string};
 

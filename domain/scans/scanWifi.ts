@@ -7,7 +7,7 @@ import type {
 } from '../wifi/networkScan';
 import {scanNetwork} from '../wifi/scanNetwork';
 import type {ScanLimitation} from './limitations';
-import type {ScanSummary} from './scan';
+import type {ScanSummary} from './scanSummary';
 
 interface WifiScanServices extends NetworkScanServices {
   appLifecycle: AppLifecycle;

@@ -1,5 +1,5 @@
 import type {ScanLimitation} from './limitations';
-import type {ScanSummary} from './scan';
+import type {ScanSummary} from './scanSummary';
 
 export type Verdict =
   'cameraEvidence' | 'unexplained' | 'inconclusive' | 'nothingFlagged';

@@ -3,7 +3,7 @@ import {AppText} from '../../components/AppText';
 import {Badge, type BadgeProps} from '../../components/Badge';
 import {toolIcons} from '../../components/icons/toolIcons';
 import {ListRow} from '../../components/lists/ListRow';
-import type {ScanSummary} from '../../domain/scans/scan';
+import type {ScanSummary} from '../../domain/scans/scanSummary';
 import {getVerdict} from '../../domain/scans/verdict';
 import {
   formatDuration,

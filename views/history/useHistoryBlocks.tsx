@@ -4,7 +4,7 @@ import {RoomCheckRow} from '../../components/room-check/RoomCheckRow';
 import {getLocalTime} from '../../domain/localTime';
 import type {RoomCheck} from '../../domain/room-check/roomCheck';
 import {groupHistory} from '../../domain/scans/history';
-import type {ScanSummary} from '../../domain/scans/scan';
+import type {ScanSummary} from '../../domain/scans/scanSummary';
 import {useServices} from '../../helpers/services';
 import {
   selectRoomChecks,

@@ -3,7 +3,7 @@ import {Icon} from '../../components/icons/Icon';
 import {toolIcons} from '../../components/icons/toolIcons';
 import {ListRow} from '../../components/lists/ListRow';
 import {describeVerdict} from '../../components/results/describeVerdict';
-import type {ScanSummary} from '../../domain/scans/scan';
+import type {ScanSummary} from '../../domain/scans/scanSummary';
 import {
   formatShortTime,
   isolateDirection,

@@ -4,7 +4,7 @@ import {
   limitSelection,
   MAX_SCAN_COUNT,
 } from '../../domain/report/selection';
-import type {ScanSummary} from '../../domain/scans/scan';
+import type {ScanSummary} from '../../domain/scans/scanSummary';
 import type {ScreenParams} from '../../services/Navigator';
 import {selectRoomCheckScans} from '../../store/roomChecks';
 import {selectScanSummaries} from '../../store/scans';

@@ -1,6 +1,6 @@
 import {DetailRow} from '../../components/lists/DetailRow';
 import {Group} from '../../components/lists/Group';
-import type {ScanSummary} from '../../domain/scans/scan';
+import type {ScanSummary} from '../../domain/scans/scanSummary';
 import {toolNames} from '../../domain/scans/title';
 import {
   formatDuration,

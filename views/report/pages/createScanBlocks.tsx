@@ -7,7 +7,8 @@ import {
 import {PHOTO_BLOCK_KEY} from '../../../components/results/photo/describePhotoResult';
 import {VerdictCard} from '../../../components/results/VerdictCard';
 import {messages as sharingMessages} from '../../../components/sharing/messages';
-import type {Scan, ScanSummary} from '../../../domain/scans/scan';
+import type {Scan} from '../../../domain/scans/scan';
+import type {ScanSummary} from '../../../domain/scans/scanSummary';
 import {
   formatDuration,
   formatFullPlace,

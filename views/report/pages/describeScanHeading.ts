@@ -1,5 +1,5 @@
 import {messages as roomCheckMessages} from '../../../components/room-check/messages';
-import type {ScanSummary} from '../../../domain/scans/scan';
+import type {ScanSummary} from '../../../domain/scans/scanSummary';
 import {messages} from '../messages';
 
 export const describeScanHeading = (scanNumber: number, {tool}: ScanSummary) =>

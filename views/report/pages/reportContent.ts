@@ -2,7 +2,8 @@ import type {Block} from '../../../components/lists/blocks';
 import type {ZonedTime} from '../../../domain/localTime';
 import type {RoomCheckProgress} from '../../../domain/room-check/progress';
 import type {RoomCheck} from '../../../domain/room-check/roomCheck';
-import type {Scan, ScanSummary} from '../../../domain/scans/scan';
+import type {Scan} from '../../../domain/scans/scan';
+import type {ScanSummary} from '../../../domain/scans/scanSummary';
 
 export interface ReportRequest {
   /** Empty when the user gave none. */
