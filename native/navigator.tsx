@@ -12,10 +12,12 @@ import {createEventEmitter} from './eventEmitter';
 const TABS_ID = 'Tabs';
 
 // The app draws both bars itself: the library clips a raised tab button.
+// Without `animate: false`, the library's bars appear and then slide out.
 const defaultOptions: Options = {
-  topBar: {visible: false},
+  topBar: {visible: false, animate: false},
   bottomTabs: {
     visible: false,
+    animate: false,
     drawBehind: true,
     tabsAttachMode: 'onSwitchToTab',
   },
@@ -26,8 +28,13 @@ const defaultOptions: Options = {
     backgroundColor: 'black',
     componentBackgroundColor: 'black',
   },
-  hardwareBackButton: {bottomTabsOnPress: 'first'},
   animations: {setRoot: {waitForRender: true}, push: {waitForRender: true}},
+};
+
+// Android's BottomTabsController reads these two without the default options.
+const tabsOptions: Options = {
+  navigationBar: defaultOptions.navigationBar,
+  hardwareBackButton: {bottomTabsOnPress: 'first'},
 };
 
 type PassedProps<Name extends ScreenName> = Omit<
@@ -85,6 +92,9 @@ export const createNavigator = (): Navigator => {
       );
       Navigation.events().registerComponentDidAppearListener(
         ({componentId}) => {
+          // A listener may navigate before the command's promise has settled, and
+          // the promise never settles if Android destroys the activity meanwhile.
+          pendingCommands.clear();
           visibleScreenId = componentId;
           // Android's back button also switches tabs.
           activeTab = tabNames.find(tab => tab === componentId) ?? activeTab;
@@ -109,7 +119,13 @@ export const createNavigator = (): Navigator => {
     showTabs: tabs => {
       tabNames = tabs;
       Navigation.setRoot({
-        root: {bottomTabs: {id: TABS_ID, children: tabs.map(createTabLayout)}},
+        root: {
+          bottomTabs: {
+            id: TABS_ID,
+            children: tabs.map(createTabLayout),
+            options: tabsOptions,
+          },
+        },
       });
     },
     selectTab: tab => {
