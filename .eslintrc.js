@@ -90,6 +90,11 @@ module.exports = {
         ],
         'no-restricted-properties': [
           'error',
+          {
+            property: 'subarray',
+            message:
+              'On Hermes it returns a plain Uint8Array for a Buffer. Use slice.',
+          },
           {property: 'toSorted', message: missingOnHermes},
           {object: 'Object', property: 'groupBy', message: missingOnHermes},
         ],

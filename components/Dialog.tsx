@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {Modal, ScrollView, StyleSheet, View} from 'react-native';
 import {fixedColors, spacing} from '../helpers/theme';
+import {useAnnouncement} from '../helpers/useAnnouncement';
 import {AppText} from './AppText';
 import {Button} from './controls/Button';
 import {Card} from './lists/Card';
@@ -25,6 +26,7 @@ interface DialogProps {
 export const Dialog = ({title, text, actions, onClose}: DialogProps) => {
   const [pendingLabel, setPendingLabel] = useState<string | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  useAnnouncement(hasFailed ? messages.actionFailed : null);
 
   const runAction = async (action: DialogAction) => {
     setPendingLabel(action.label);
@@ -42,6 +44,7 @@ export const Dialog = ({title, text, actions, onClose}: DialogProps) => {
     <Modal
       transparent
       statusBarTranslucent
+      navigationBarTranslucent
       animationType="fade"
       onRequestClose={onClose}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>

@@ -31,14 +31,14 @@ describe('acquireWakeLock', () => {
   });
 });
 
-describe('openRadioSettings', () => {
+describe('openSystemSettings', () => {
   test.each([
     ['wifi', 'android.settings.WIFI_SETTINGS'],
     ['bluetooth', 'android.settings.BLUETOOTH_SETTINGS'],
   ])('opens the %s settings on Android', async (radio, expectedAction) => {
     jest.replaceProperty(Platform, 'OS', 'android');
 
-    await device.openRadioSettings(radio);
+    await device.openSystemSettings(radio);
 
     expect(Linking.sendIntent).toHaveBeenLastCalledWith(expectedAction);
   });
@@ -46,7 +46,7 @@ describe('openRadioSettings', () => {
   test("opens the app's settings on iOS", async () => {
     jest.replaceProperty(Platform, 'OS', 'ios');
 
-    await device.openRadioSettings('bluetooth');
+    await device.openSystemSettings('bluetooth');
 
     expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });

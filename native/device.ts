@@ -11,6 +11,7 @@ const VIBRATION_DURATION_MS = 200;
 const androidSettingsActions = {
   wifi: 'android.settings.WIFI_SETTINGS',
   bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
+  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
 };
 
 // The library has a single on/off flag, so overlapping locks are tracked here.
@@ -29,8 +30,8 @@ export const device: Device = {
     };
   },
   openUrl: url => Linking.openURL(url),
-  openRadioSettings: radio =>
+  openSystemSettings: page =>
     Platform.OS === 'android'
-      ? Linking.sendIntent(androidSettingsActions[radio])
+      ? Linking.sendIntent(androidSettingsActions[page])
       : Linking.openSettings(),
 };

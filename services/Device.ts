@@ -6,6 +6,6 @@ export interface Device {
   acquireWakeLock(): Unsubscribe;
   /** Opens an `https:` or `tel:` URL. Rejects when no app handles it. */
   openUrl(url: string): Promise<void>;
-  /** Opens the radio's system settings on Android, and the app's page on iOS. */
-  openRadioSettings(radio: 'wifi' | 'bluetooth'): Promise<void>;
+  /** Opens that page of the system settings on Android, and the app's page on iOS. */
+  openSystemSettings(page: 'wifi' | 'bluetooth' | 'location'): Promise<void>;
 }

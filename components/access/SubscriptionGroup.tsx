@@ -1,5 +1,6 @@
 import {ActivityIndicator} from 'react-native';
 import {useServices} from '../../helpers/services';
+import {useIsNarrow} from '../../helpers/useIsNarrow';
 import {useTheme} from '../../helpers/theme';
 import {useAccessSelector, useAccessState} from '../../helpers/useAccessState';
 import {useAnnouncement} from '../../helpers/useAnnouncement';
@@ -13,7 +14,6 @@ import {Group} from '../lists/Group';
 import {ListRow} from '../lists/ListRow';
 import {describeAccess} from './describeAccess';
 import {messages} from './messages';
-import {useIsNarrow} from './useIsNarrow';
 
 export const SubscriptionGroup = () => {
   const {navigator} = useServices();

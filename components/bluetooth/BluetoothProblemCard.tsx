@@ -8,6 +8,9 @@ import {EmptyState} from '../EmptyState';
 import {Card} from '../lists/Card';
 import {problemMessages, RETRY_LABEL} from './messages';
 
+// Android prompts again after a first refusal, and sends no event when Location is switched on.
+const retryableProblems: BluetoothProblem[] = ['unauthorized', 'locationOff'];
+
 interface BluetoothProblemCardProps {
   problem: BluetoothProblem;
   roomCheckId: string | undefined;
@@ -22,10 +25,10 @@ export const BluetoothProblemCard = ({
   const {device, navigator, permissions} = useServices();
   const {title, text, action} = problemMessages[problem];
   const actions: Record<BluetoothProblem, () => void> = {
-    poweredOff: () => device.openRadioSettings('bluetooth'),
+    poweredOff: () => device.openSystemSettings('bluetooth'),
     unauthorized: () => permissions.openAppSettings(),
     unsupported: () => navigator.push('Camera', {mode: 'lens', roomCheckId}),
-    locationOff: onRetry,
+    locationOff: () => device.openSystemSettings('location'),
     scanFailed: onRetry,
   };
   useAnnouncement(title);
@@ -37,8 +40,7 @@ export const BluetoothProblemCard = ({
         title={title}
         text={text}>
         <Button label={action} onPress={actions[problem]} />
-        {/* Android prompts again after a first refusal and after "Ask every time". */}
-        {problem === 'unauthorized' && (
+        {retryableProblems.includes(problem) && (
           <TextButton label={RETRY_LABEL} onPress={onRetry} />
         )}
       </EmptyState>

@@ -23,8 +23,8 @@ export const problemMessages: Record<
   },
   locationOff: {
     title: 'Location is off',
-    text: 'This version of Android only scans for Bluetooth while Location is on. Turn it on in the quick settings.',
-    action: RETRY_LABEL,
+    text: 'This version of Android only scans for Bluetooth while Location is on.',
+    action: 'Open Settings',
   },
   scanFailed: {
     title: 'Bluetooth could not scan',

@@ -7,8 +7,8 @@ const MIN_DOT_RADIUS = 0.44;
 const MAX_DOT_RADIUS = 0.82;
 
 // Irrational steps spread consecutive seeds evenly over the disc.
-const ANGLE_STEP_TURNS = 0.381966;
-const RADIUS_STEP = 0.414214;
+const ANGLE_STEP_TURNS = 0.754878;
+const RADIUS_STEP = 0.56984;
 
 /** `turns` runs clockwise from the top. */
 export const getRadarPoint = (turns: number, radius: number) => ({

@@ -1,6 +1,6 @@
-import type {PropsWithChildren, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
-import {spacing} from '../../helpers/theme';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import {ScrollView, View} from 'react-native';
+import {createStylesHook, spacing} from '../../helpers/theme';
 import {useBottomPadding} from '../../helpers/useBottomPadding';
 import {useHasLargeText} from '../../helpers/useHasLargeText';
 
@@ -12,12 +12,21 @@ export const ScrollBody = ({
   footer,
   children,
 }: PropsWithChildren<{footer?: ReactNode}>) => {
+  const styles = useStyles();
   const paddingBottom = useBottomPadding();
   const hasFixedFooter = !useHasLargeText() && Boolean(footer);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentCovered =
+    contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
   return (
     <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
+        onLayout={({nativeEvent}) =>
+          setViewportHeight(nativeEvent.layout.height)
+        }
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         contentContainerStyle={[
           styles.content,
           !hasFixedFooter && {paddingBottom},
@@ -26,22 +35,34 @@ export const ScrollBody = ({
         {!hasFixedFooter && footer}
       </ScrollView>
       {hasFixedFooter && (
-        <View style={[styles.footer, {paddingBottom}]}>{footer}</View>
+        <View
+          style={[
+            styles.footer,
+            isContentCovered && styles.divider,
+            {paddingBottom},
+          ]}>
+          {footer}
+        </View>
       )}
     </>
   );
 };
 
-const styles = StyleSheet.create({
+const CONTENT_BOTTOM_PADDING = 4;
+
+const useStyles = createStylesHook(theme => ({
   content: {
     flexGrow: 1,
     padding: spacing.screen,
-    paddingBottom: 4,
+    paddingBottom: CONTENT_BOTTOM_PADDING,
     gap: spacing.betweenCards,
   },
   footer: {
     paddingHorizontal: spacing.screen,
-    paddingTop: 8,
+    paddingTop: 7,
     gap: spacing.betweenCards,
+    borderTopWidth: 1,
+    borderColor: 'transparent',
   },
-});
+  divider: {borderColor: theme.border},
+}));

@@ -4,7 +4,7 @@ export class FakeDevice implements Device {
   vibrationCount = 0;
   wakeLocks = new Set<symbol>();
   openedUrls: string[] = [];
-  openedRadioSettings: string[] = [];
+  openedSettingsPages: string[] = [];
   canOpenUrls = true;
 
   vibrate = () => {
@@ -26,7 +26,7 @@ export class FakeDevice implements Device {
     this.openedUrls.push(url);
   };
 
-  openRadioSettings = async (radio: string) => {
-    this.openedRadioSettings.push(radio);
+  openSystemSettings = async (page: string) => {
+    this.openedSettingsPages.push(page);
   };
 }

@@ -54,6 +54,19 @@ export const historyScenarios: Record<string, Scenario> = {
         ),
       ),
   },
+  'history-read-fails': {
+    title: 'History cannot be read',
+    setUp: ({keyValueStorage}) =>
+      (keyValueStorage.getAllKeys = () =>
+        Promise.reject(new Error('Simulated read failure.'))),
+  },
+  'damaged-scan': {
+    title: 'A scan with damaged details',
+    setUp: services =>
+      seedScan(services, 'wifi', {
+        result: {tool: 'wifi', devices: [{...sampleRouter, ip: ''}]},
+      }),
+  },
   'sharing-fails': {
     title: 'Sharing fails',
     setUp: services => {

@@ -66,6 +66,26 @@ export const flows: ScreenshotFlow[] = [
     },
   },
   {
+    scenario: 'damaged-scan',
+    run: async (page, takeScreenshot) => {
+      await selectTab(page, 'History');
+      await pressButton(page, /Lisbon/);
+      await takeScreenshot('scan-detail-unreadable');
+    },
+  },
+  {
+    scenario: 'history-read-fails',
+    run: async (page, takeScreenshot) => {
+      await selectTab(page, 'History');
+      await takeScreenshot('history-load-failed');
+      await page.evaluate(() => (fakeServices.clock.utcOffsetMinutes = NaN));
+      await selectTab(page, 'Wi-Fi');
+      await selectTab(page, 'History');
+      await waitForText(page, 'Something went wrong');
+      await takeScreenshot('recovery');
+    },
+  },
+  {
     scenario: 'location-denied',
     run: async (page, takeScreenshot) => {
       await selectTab(page, 'History');

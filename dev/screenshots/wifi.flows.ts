@@ -46,6 +46,9 @@ export const flows: ScreenshotFlow[] = [
       await scrollToEnd(page);
       await takeScreenshot('wifi-device-end');
       await pressButton(page, 'Back');
+      await pressButton(page, /Unidentified device/);
+      await takeScreenshot('wifi-device-unidentified');
+      await pressButton(page, 'Back');
       await scrollToEnd(page);
       await takeScreenshot('wifi-result-end');
     },

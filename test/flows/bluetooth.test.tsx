@@ -124,7 +124,7 @@ test('the "Bluetooth is off" card opens the settings and clears when Bluetooth i
   phone.bluetooth.setState('poweredOff');
   await startScan();
   await pressButton('Open Settings');
-  expect(phone.device.openedRadioSettings).toEqual(['bluetooth']);
+  expect(phone.device.openedSettingsPages).toEqual(['bluetooth']);
   await changePhone(() => phone.bluetooth.setState('poweredOn'));
 
   expect(getScreen().queryByText('Bluetooth is off')).toBeNull();

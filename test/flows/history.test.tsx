@@ -104,7 +104,7 @@ test('a stopped scan without flags reads "Inconclusive", not "No flags"', async 
   });
   await openHistory();
 
-  expect(getRow(/Lisbon/)).toHaveTextContent(/InconclusiveStopped$/);
+  expect(getRow(/Lisbon/)).toHaveTextContent(/StoppedInconclusive$/);
 });
 
 test('a filter hides the scans of other tools', async () => {

@@ -91,6 +91,15 @@ test('the advice screen asks for the country when the last scan is from yesterda
   expect(getScreen().getByText('Which country are you in?')).toBeOnTheScreen();
 });
 
+test('the advice screen says when it has no number for the country', async () => {
+  await seedScan(phone, 'wifi', {place: {...samplePlace, countryCode: 'AQ'}});
+  await openAdvice();
+
+  expect(
+    getScreen().getByText('No police number is listed for this country'),
+  ).toBeOnTheScreen();
+});
+
 test('the user can choose the country', async () => {
   await openAdvice();
   await pressButton('Choose country');

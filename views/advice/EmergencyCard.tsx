@@ -20,7 +20,8 @@ export const EmergencyCard = () => {
     navigator.push('CountryPicker', {onSelect: selectCountry});
 
   if (contact === null) {
-    const {title, text, action} = messages.unknownCountry;
+    const {title, text, action} =
+      countryCode === null ? messages.unknownCountry : messages.unlistedCountry;
     return (
       <Notice
         icon="globe"

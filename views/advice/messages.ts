@@ -12,6 +12,11 @@ export const messages = {
     text: 'Choose it to see the number that reaches the police.',
     action: 'Choose country',
   },
+  unlistedCountry: {
+    title: 'No police number is listed for this country',
+    text: 'Ask someone you trust, or try 112 from a mobile phone: it reaches the emergency services in many countries.',
+    action: 'Choose another country',
+  },
   stepsTitle: 'What to do now',
   steps: [
     {

@@ -1,10 +1,9 @@
 import type {AccessibilityProps} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Badge, type BadgeProps} from '../../components/Badge';
 import {toolIcons} from '../../components/icons/toolIcons';
 import {ListRow} from '../../components/lists/ListRow';
 import type {ScanSummary} from '../../domain/scans/scanSummary';
-import {getVerdict} from '../../domain/scans/verdict';
+import {getVerdict, type Verdict} from '../../domain/scans/verdict';
 import {
   formatDuration,
   formatShortPlace,
@@ -13,9 +12,21 @@ import {
   joinWithDots,
 } from '../../helpers/format';
 import {useServices} from '../../helpers/services';
+import {useIsNarrow} from '../../helpers/useIsNarrow';
 import {selectOpenScan} from '../../store/scans';
 import {useAppSelector} from '../../store/store';
 import {messages} from './messages';
+
+const describeFlagCount = (scan: ScanSummary): BadgeProps => {
+  const label = messages.describeFlagCount(scan.flagCount);
+  const badges: Record<Verdict, BadgeProps> = {
+    cameraEvidence: {label, color: 'danger'},
+    unexplained: {label, color: 'warning'},
+    inconclusive: {label: messages.inconclusive, color: 'warning'},
+    nothingFlagged: {label: messages.noFlags, color: 'textSecondary'},
+  };
+  return badges[getVerdict(scan)];
+};
 
 export const ScanRow = ({
   scan,
@@ -25,31 +36,17 @@ export const ScanRow = ({
   const isUnsaved = useAppSelector(
     state => selectOpenScan(state, scan.id)?.saveStatus === 'failed',
   );
-  const verdict = getVerdict(scan);
+  const isNarrow = useIsNarrow();
+  const flagBadge = describeFlagCount(scan);
 
   const badges: (BadgeProps | false)[] = [
-    verdict === 'inconclusive' && {
-      label: messages.inconclusive,
-      color: 'warning',
-    },
+    isNarrow && flagBadge,
     scan.status === 'stopped' && {
       label: messages.stopped,
       color: 'textSecondary',
     },
     isUnsaved && {label: messages.notSaved, color: 'danger'},
   ];
-
-  const flagCount =
-    scan.flagCount > 0 ? (
-      <Badge
-        label={messages.describeFlagCount(scan.flagCount)}
-        color={scan.hasCameraEvidence ? 'danger' : 'warning'}
-      />
-    ) : (
-      <AppText variant="detail" color="textSecondary">
-        {messages.noFlags}
-      </AppText>
-    );
 
   return (
     <ListRow
@@ -62,8 +59,7 @@ export const ScanRow = ({
         joinWithDots([formatShortTime(scan), formatDuration(scan.durationSec)]),
       ]}
       badges={badges.filter(badge => badge !== false)}
-      // "No flags" would make a scan that could not look read like one that found nothing.
-      trailing={verdict === 'inconclusive' ? null : flagCount}
+      trailing={!isNarrow && <Badge {...flagBadge} />}
       onPress={() => navigator.push('ScanDetail', {scanId: scan.id})}
     />
   );

@@ -29,7 +29,7 @@ export const Guide = ({stepId}: {stepId: ManualStepId}) => {
           label={messages.openWifiSettings}
           icon="wifi"
           isCompact
-          onPress={() => device.openRadioSettings('wifi')}
+          onPress={() => device.openSystemSettings('wifi')}
         />
       )}
       <Group title={messages.signsTitle}>

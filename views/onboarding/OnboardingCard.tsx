@@ -9,10 +9,10 @@ import {spacing, useTheme} from '../../helpers/theme';
 import type {OnboardingPage} from './messages';
 
 const exampleDots: RadarDotData[] = [
-  {seed: 3, color: 'danger', isLarge: true},
-  {seed: 7, color: 'danger', isLarge: true},
-  {seed: 9, color: 'accent', isLarge: false},
-  {seed: 26, color: 'accent', isLarge: false},
+  {seed: 8, color: 'danger', isLarge: true},
+  {seed: 13, color: 'danger', isLarge: true},
+  {seed: 3, color: 'accent', isLarge: false},
+  {seed: 10, color: 'accent', isLarge: false},
 ];
 
 /** The height of everything but the picture. A small phone has no room for it. */

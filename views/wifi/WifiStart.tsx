@@ -36,7 +36,7 @@ export const WifiStart = ({state, isStarting, onStart}: WifiStartProps) => {
         <EmptyState icon="wifiOff" color="warning" title={title} text={text}>
           <TextButton
             label={messages.noWifi.action}
-            onPress={() => device.openRadioSettings('wifi')}
+            onPress={() => device.openSystemSettings('wifi')}
           />
         </EmptyState>
       )}

@@ -8,7 +8,7 @@ export const messages = {
   stop: 'Stop',
   scanning: 'Scanning…',
   ready: {
-    title: 'Look for cameras on this Wi-Fi',
+    title: 'Look for cameras\non this Wi-Fi',
     text: 'Lists the devices on the network and flags those that behave like a camera.',
   },
   noWifi: {

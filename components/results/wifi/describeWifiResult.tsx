@@ -16,7 +16,7 @@ import {DeviceRadar} from './DeviceRadar';
 import {messages} from './messages';
 import {NetworkDeviceRow} from './NetworkDeviceRow';
 
-const RADAR_SIZE = 104;
+const RADAR_SIZE = 92;
 
 const describeFinding = (scan: Scan, device: NetworkDevice): string => {
   const reasons = device.evidence.map(

@@ -71,6 +71,9 @@
         <intent>
             <action android:name="android.settings.BLUETOOTH_SETTINGS" />
         </intent>
+        <intent>
+            <action android:name="android.settings.LOCATION_SOURCE_SETTINGS" />
+        </intent>
     </queries>
 
     <!-- The React Native Gradle plugin sets usesCleartextTraffic to true in debug builds only. -->
