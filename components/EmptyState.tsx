@@ -29,10 +29,10 @@ export const EmptyState = ({
   children,
 }: PropsWithChildren<EmptyStateProps>) => {
   const theme = useTheme();
-  const {height} = useWindowDimensions();
+  const {height, fontScale} = useWindowDimensions();
   const size = Math.max(
     MIN_PICTURE_SIZE,
-    Math.min(isProminent ? 280 : 200, height - RESERVED_HEIGHT),
+    Math.min(isProminent ? 280 : 200, height - RESERVED_HEIGHT * fontScale),
   );
   return (
     <View style={styles.container}>
