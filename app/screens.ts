@@ -24,7 +24,7 @@ import {Wifi} from '../views/wifi/Wifi';
 import {WifiDevice} from '../views/wifi-device/WifiDevice';
 import {withProviders} from './withProviders';
 
-// Launch must not evaluate the country table, the camera code or the PDF code.
+// Launch must not evaluate the lookup tables, the camera code or the PDF code.
 const Advice = lazy(async () => ({
   default: (await import('../views/advice/Advice')).Advice,
 }));
@@ -34,6 +34,9 @@ const CountryPicker = lazy(async () => ({
 }));
 const Camera = lazy(async () => ({
   default: (await import('../views/camera/Camera')).Camera,
+}));
+const Licenses = lazy(async () => ({
+  default: (await import('../views/licenses/Licenses')).Licenses,
 }));
 const Report = lazy(async () => ({
   default: (await import('../views/report/Report')).Report,
@@ -56,6 +59,7 @@ export const createScreenRegistry = (
     CountryPicker: createScreen<'CountryPicker'>(CountryPicker),
     History: createScreen<'History'>(History),
     Legal: createScreen<'Legal'>(Legal),
+    Licenses: createScreen<'Licenses'>(Licenses),
     Magnetic: createScreen<'Magnetic'>(Magnetic),
     ManualCheck: createScreen<'ManualCheck'>(ManualCheck),
     Onboarding: createScreen<'Onboarding'>(Onboarding),

@@ -24,6 +24,7 @@ export interface ScreenParams {
   Advice: NoParams;
   CountryPicker: {onSelect(countryCode: string): void};
   Legal: {document: 'disclaimer' | 'privacy' | 'terms'};
+  Licenses: NoParams;
   Paywall: NoParams;
   Promotion: {onClose(isCompleted: boolean): void};
   RoomCheck: {roomCheckId: string};

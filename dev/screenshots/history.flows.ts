@@ -57,6 +57,10 @@ export const flows: ScreenshotFlow[] = [
       await pressButton(page, 'Privacy and licences');
       await takeScreenshot('privacy');
       await pressButton(page, 'Back');
+      await pressButton(page, 'Open-source licences');
+      await pressButton(page, /@babel\/runtime/);
+      await takeScreenshot('licenses');
+      await pressButton(page, 'Back');
       await pressButton(page, 'If you find a camera');
       await waitForText(page, 'Portugal');
       await takeScreenshot('advice');

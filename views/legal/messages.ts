@@ -56,7 +56,7 @@ const privacy: LegalDocument = {
     },
     {
       heading: 'Software in this app',
-      text: 'React Native, React Native Navigation, Reanimated, VisionCamera, Redux Toolkit, FlashList, pdf-lib and other open-source libraries, under the MIT, ISC, BSD and Apache 2.0 licences. AI analysis uses NanoDet (Apache 2.0) and photos from Open Images (CC BY 2.0).',
+      text: 'The app is built on open-source libraries, which Settings lists under “Open-source licences”. AI analysis uses NanoDet (Apache 2.0) and photos from Open Images (CC BY 2.0).',
     },
   ],
 };

@@ -63,6 +63,10 @@ export const Settings = () => {
               onPress={() => navigator.push('Legal', {document})}
             />
           ))}
+          <ListRow
+            title={messages.licenses}
+            onPress={() => navigator.push('Licenses', {})}
+          />
         </Group>
         <DeleteHistoryGroup />
       </ScrollBody>

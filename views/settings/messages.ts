@@ -14,6 +14,7 @@ export const messages = {
   disclaimer: 'Disclaimer',
   privacy: 'Privacy and licences',
   terms: 'Terms of use',
+  licenses: 'Open-source licences',
   deleteAll: {
     label: 'Delete all history',
     title: 'Delete all history?',
