@@ -69,7 +69,7 @@ const imageSize = {width: 768, height: 1024};
 export const sampleResults: {[Tool in ScanTool]: ScanResult<Tool>} = {
   wifi: {tool: 'wifi', devices: [sampleRouter, sampleCamera]},
   bluetooth: {tool: 'bluetooth', devices: [sampleUnknownBleDevice]},
-  lens: {tool: 'lens', imageSize, markers: [{x: 0.72, y: 0.58, index: 1}]},
+  lens: {tool: 'lens', imageSize, markers: [{x: 0.733, y: 0.564, index: 1}]},
   ir: {tool: 'ir', imageSize, markers: []},
   ai: {
     tool: 'ai',
@@ -96,7 +96,7 @@ type SampleServices = Pick<
   'clock' | 'keyValueStorage' | 'imageStorage' | 'sharing'
 >;
 
-export const createSampleScan = (
+const createSampleScan = (
   {clock}: Pick<SampleServices, 'clock'>,
   tool: ScanTool,
   fields: Partial<Scan> = {},

@@ -1,6 +1,5 @@
 import {createRoot} from 'react-dom/client';
 import {startApp} from '../../app/startApp';
-import {viewCapture} from '../../native/viewCapture';
 import {
   createFakeServices,
   type FakeServices,
@@ -8,6 +7,8 @@ import {
 import {FakeDisk} from '../fakes/FakeDisk';
 import {seedAccount} from '../fakes/seedStorage';
 import {scenarios} from '../scenarios/scenarios';
+import {browserViewCapture} from './browserViewCapture';
+import {drawSamplePhotos} from './camera/drawSamplePhotos';
 import {createCameraServices} from './cameraServices';
 import {NavigatorView} from './NavigatorView';
 import {showSharedContent} from './showSharedContent';
@@ -29,10 +30,15 @@ const startPreview = async (root: HTMLElement) => {
     await seedAccount(services);
   }
   await scenario?.setUp?.(services);
+  drawSamplePhotos(services);
   services.sharing.shares.subscribe(showSharedContent);
   globalThis.fakeServices = services;
 
-  startApp({...services, ...createCameraServices(services), viewCapture});
+  startApp({
+    ...services,
+    ...createCameraServices(services),
+    viewCapture: browserViewCapture,
+  });
   createRoot(root).render(<NavigatorView navigator={services.navigator} />);
 };
 

@@ -77,6 +77,6 @@ export const messages = {
       'The details of this scan are damaged and could not be read.',
     describeContinuation: (heading: string) => `${heading}, continued`,
     disclaimer:
-      'Made with a phone app, not professional equipment. A flag is not proof of a camera, and no flag is not proof that there is none. Times come from the phone’s clock.',
+      'Made with a phone app, not professional equipment. A flag does not prove that there is a camera, and its absence does not rule one out. Times come from the phone’s clock.',
   },
 };

@@ -6,6 +6,7 @@ import type {
   CaptureOptions,
 } from '../../../services/Camera';
 import type {FakeCamera} from '../../fakes/FakeCamera';
+import {encodeJpeg} from '../encodeJpeg';
 import {drawScene, type Scene} from './drawScene';
 import {useChosenPhoto} from './useChosenPhoto';
 
@@ -21,9 +22,8 @@ const canvasStyle = {
 const renderFrame = (scene: Scene, options: CaptureOptions): CameraFrame => {
   const canvas = document.createElement('canvas');
   drawScene(canvas, options.longSidePx, scene);
-  const dataUrl = canvas.toDataURL('image/jpeg', options.jpegQuality);
   return {
-    jpegBase64: dataUrl.slice(dataUrl.indexOf(',') + 1),
+    jpegBase64: encodeJpeg(canvas, options.jpegQuality),
     size: {width: canvas.width, height: canvas.height},
     computeLuminance: () => {
       const context = drawScene(canvas, options.luminanceLongSidePx, scene);
