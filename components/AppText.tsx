@@ -3,7 +3,7 @@ import {StyleSheet, Text, type TextProps} from 'react-native';
 import {PrintContext} from '../helpers/printContext';
 import {useTheme, type ThemeColor} from '../helpers/theme';
 
-export const textVariants = StyleSheet.create({
+const textVariants = StyleSheet.create({
   display: {fontSize: 28, lineHeight: 34, fontWeight: '700'},
   title: {fontSize: 21, lineHeight: 27, fontWeight: '700'},
   label: {fontSize: 16, lineHeight: 21, fontWeight: '500'},

@@ -15,7 +15,7 @@ export const ScreenContext = createContext<{
   rootTab: TabName | null;
 }>({screenId: '', rootTab: null});
 
-export const useIsInForeground = (): boolean => {
+const useIsInForeground = (): boolean => {
   const {appLifecycle} = useServices();
   return useSyncExternalStore(
     appLifecycle.onChange,

@@ -11,7 +11,7 @@ const ANGLE_STEP_TURNS = 0.754878;
 const RADIUS_STEP = 0.56984;
 
 /** `turns` runs clockwise from the top. */
-export const getRadarPoint = (turns: number, radius: number) => ({
+const getRadarPoint = (turns: number, radius: number) => ({
   x: radius * Math.sin(turns * 2 * Math.PI),
   y: -radius * Math.cos(turns * 2 * Math.PI),
 });

@@ -1,6 +1,6 @@
 import {HOUR_MS} from './durations';
 
-export const AI_ANALYSES_PER_HOUR = 10;
+const AI_ANALYSES_PER_HOUR = 10;
 
 /** Times after `timeMs` are dropped, so that a clock set back cannot block AI for over an hour. */
 export const filterLastHour = (timesMs: number[], timeMs: number): number[] =>

@@ -1,4 +1,4 @@
-export const MAX_TEXT_LENGTH = 80;
+const MAX_TEXT_LENGTH = 80;
 
 /** Bounds the work for a hostile value while leaving room for removed characters. */
 const MAX_INPUT_LENGTH = 1024;
