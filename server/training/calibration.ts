@@ -24,7 +24,7 @@ const FALSE_BOXES_PER_PHOTO: Record<TrainedLabel, number> = {
 };
 
 /** Applies when the validation rooms hold nothing that resembles a label. */
-const MIN_CUTOFF = 0.35;
+const MIN_CUTOFF = 0.5;
 
 /** Per label, the score of the first false box past its budget. */
 export const chooseCutoffs = (results: ValidationResult[]): Cutoffs => {

@@ -2,12 +2,16 @@ import {readFile} from 'node:fs/promises';
 import path from 'node:path';
 import {array, number, object, string} from 'yup';
 import type {Box} from '../src/box';
+import {TRAINED_LABELS} from '../src/labels';
 
 export type LabelledBox = Box & {label: string};
 export type Photo = {filePath: string; boxes: LabelledBox[]};
 
 /** Marks a region that counts as neither an object nor background. */
 export const IGNORE_LABEL = 'ignore';
+
+export const hasTrainedLabel = (box: LabelledBox): boolean =>
+  TRAINED_LABELS.some(label => label === box.label);
 
 const coordinateSchema = number().required();
 

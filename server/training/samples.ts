@@ -12,9 +12,12 @@ import {
   CELL_SIZE_PX,
   getCellAnchor,
   getCellFeatures,
-  selectCandidates,
 } from '../src/model/proposalStage';
-import {IGNORE_LABEL, type LabelledBox} from './photoDirectory';
+import {
+  hasTrainedLabel,
+  IGNORE_LABEL,
+  type LabelledBox,
+} from './photoDirectory';
 import type {Random} from './random';
 import type {Scene} from './scenes/backgrounds';
 
@@ -29,14 +32,10 @@ export const TILE_SIZE = {width: TILE_SIDE_PX, height: TILE_SIDE_PX};
 const CELL_SIDE = CELL_SIZE_PX / TILE_SIDE_PX;
 const POSITIVE_CELLS_PER_OBJECT = 6;
 const NEGATIVE_CELLS_PER_SCENE = 30;
-const CANDIDATES_PER_SCENE = 7;
 const MIN_POSITIVE_IOU = 0.45;
 const MAX_NEGATIVE_IOU = 0.25;
 
 const BACKGROUND_TARGET = Array<number>(HEAD_OUTPUT_COUNT).fill(0);
-
-export const hasTrainedLabel = (box: {label: string}): boolean =>
-  TRAINED_LABELS.some(label => label === box.label);
 
 const createTarget = (box: LabelledBox, anchor: Box): number[] => [
   ...TRAINED_LABELS.map(label => Number(label === box.label)),
@@ -135,11 +134,11 @@ const perturbBox = (box: Box, random: Random): Box => {
 export const sampleCrops = async (
   nanoDet: NanoDet,
   {image, boxes}: Scene,
-  predictions: Prediction[],
+  proposals: Box[],
   random: Random,
 ): Promise<Sample[]> => {
   const candidates = [
-    ...selectCandidates(predictions, CANDIDATES_PER_SCENE),
+    ...proposals,
     ...boxes.map(box => perturbBox(box, random)),
   ];
   const samples: Sample[] = [];

@@ -22,7 +22,8 @@ import type {Task} from './trainingWorker';
 
 const SPRITE_SHARD_COUNT = 24;
 const INITIAL_SHARD_COUNT = 30;
-const MINED_SHARD_COUNT = 32;
+const MIXED_SHARD_COUNT = 28;
+const AUGMENTED_SHARD_COUNT = 24;
 
 /** Every fourth photo, and every fourth mined shard, is held out for validation. */
 const isHeldOut = (index: number) => index % 4 === 3;
@@ -128,6 +129,7 @@ const initialShardPaths = await runStage(
   'Sampling scenes',
   createTasks(INITIAL_SHARD_COUNT, index => ({
     kind: 'samples',
+    sceneSet: 'mixed',
     photos: trainingPhotos,
     spritesPath: getSpritesPath(index),
     outputPath: getCachePath(`initial-${index}`),
@@ -140,8 +142,9 @@ const [miningHeadPath] = await runStage('Fitting the mining head', [
 
 const minedShardPaths = await runStage(
   'Mining hard samples',
-  createTasks(MINED_SHARD_COUNT, index => ({
+  createTasks(MIXED_SHARD_COUNT + AUGMENTED_SHARD_COUNT, index => ({
     kind: 'samples',
+    sceneSet: index < MIXED_SHARD_COUNT ? 'mixed' : 'augmented',
     photos: isHeldOut(index) ? validationPhotos : trainingPhotos,
     spritesPath: getSpritesPath(INITIAL_SHARD_COUNT + index),
     miningHeadPath,

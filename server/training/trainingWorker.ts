@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import {detectObjects, loadNetworks} from '../src/model/detector';
 import {TRAINED_LABELS} from '../src/labels';
 import {createInput, extractFeatures, loadNanoDet} from '../src/model/nanoDet';
-import {predictCells} from '../src/model/proposalStage';
+import {predictCells, selectCandidates} from '../src/model/proposalStage';
 import {resampleRegion} from '../src/model/rgbImage';
 import {readHead, writeHead, type HeadName} from '../src/model/weightsFile';
 import {readCacheFile, writeCacheFile} from './cache';
@@ -14,6 +14,7 @@ import type {Photo} from './photoDirectory';
 import {createRandom, type Random} from './random';
 import {sampleCells, sampleCrops, TILE_SIZE, type Sample} from './samples';
 import {cropPhoto, mirrorScene, readPhoto} from './scenes/backgrounds';
+import {createAugmentedScene} from './scenes/createAugmentedScene';
 import {createScene} from './scenes/createScene';
 import {
   createSprite,
@@ -25,6 +26,7 @@ type SpriteTask = {kind: 'sprites'; photos: Photo[]};
 type SampleTask = {
   kind: 'samples';
   photos: Photo[];
+  sceneSet: keyof typeof SCENE_SETS;
   spritesPath: string;
   /** A proposal head that selects hard negatives and the crops. */
   miningHeadPath?: string;
@@ -57,6 +59,12 @@ const SPRITE_LABELS: SpriteLabel[] = [
   ...(['picture frame', 'charger', 'distractor', 'distractor'] as const),
 ];
 
+/** The mining head scores the rooms that it was fitted on low, so their candidates need a low threshold. */
+const SCENE_SETS = {
+  mixed: {create: createScene, maxCount: 7, minConfidence: 0.1},
+  augmented: {create: createAugmentedScene, maxCount: 14, minConfidence: 0.01},
+};
+
 sharp.concurrency(1);
 const nanoDet = await loadNanoDet();
 
@@ -73,17 +81,19 @@ const renderSprites = async ({photos}: SpriteTask, random: Random) => {
 const collectSamples = async (task: SampleTask, random: Random) => {
   const sprites = await readCacheFile<LabelledSprite[]>(task.spritesPath);
   const head = task.miningHeadPath && (await readHead(task.miningHeadPath));
+  const {create, ...candidateLimits} = SCENE_SETS[task.sceneSet];
   const shard: SampleShard = {proposal: [], crop: []};
   for (let count = 0; count < SCENES_PER_SHARD; count++) {
-    const scene = await createScene(task.photos, sprites, random);
+    const scene = await create(task.photos, sprites, random);
     const tile = await resampleRegion(scene.image, FULL_REGION, TILE_SIZE);
     const maps = tf.tidy(() => extractFeatures(nanoDet, createInput(tile)));
     const predictions = head ? predictCells(head, maps, TILE_SIZE) : [];
     shard.proposal.push(...sampleCells(maps, scene.boxes, predictions, random));
     tf.dispose(maps);
     if (head) {
+      const proposals = selectCandidates(predictions, candidateLimits);
       shard.crop.push(
-        ...(await sampleCrops(nanoDet, scene, predictions, random)),
+        ...(await sampleCrops(nanoDet, scene, proposals, random)),
       );
     }
   }

@@ -2,10 +2,14 @@ import type {Detection} from '../box';
 import {COCO_CLASS_INDEXES} from '../labels';
 import {computeRows} from './computeRows';
 import {sigmoid} from './head';
-import {predictCoco, type FeatureMaps, type NanoDet} from './nanoDet';
+import {
+  COCO_CLASS_COUNT,
+  predictCoco,
+  type FeatureMaps,
+  type NanoDet,
+} from './nanoDet';
 import type {Size} from './rgbImage';
 
-const COCO_CLASS_COUNT = 80;
 const DISTANCE_BIN_COUNT = 11;
 
 /** The NanoDet score that is reported as `MIN_CONFIDENCE`. */
@@ -51,13 +55,14 @@ export const detectCocoObjects = (
 ): Detection[] =>
   (['head16', 'head32'] as const).flatMap(mapName => {
     const [, rowCount, columnCount] = maps[mapName].shape;
-    return computeRows(() => predictCoco(nanoDet, maps, mapName)).flatMap(
-      (cell, cellIndex) =>
-        decodeCell(
-          cell,
-          cellIndex % columnCount,
-          Math.floor(cellIndex / columnCount),
-          {width: 1 / columnCount, height: 1 / rowCount},
-        ),
+    return computeRows(() =>
+      predictCoco(nanoDet, mapName, maps[mapName]),
+    ).flatMap((cell, cellIndex) =>
+      decodeCell(
+        cell,
+        cellIndex % columnCount,
+        Math.floor(cellIndex / columnCount),
+        {width: 1 / columnCount, height: 1 / rowCount},
+      ),
     );
   });

@@ -1,8 +1,22 @@
 import * as tf from '@tensorflow/tfjs-core';
 import type {Box} from '../box';
+import {COCO_CLASS_INDEXES} from '../labels';
 import {computeVector} from './computeRows';
-import {decodeHeadOutput, runHead, type Head, type Prediction} from './head';
-import {createInput, extractFeatures, type NanoDet} from './nanoDet';
+import {
+  decodeHeadOutput,
+  runHead,
+  sigmoid,
+  type Head,
+  type Prediction,
+} from './head';
+import {
+  COCO_CLASS_COUNT,
+  createInput,
+  extractFeatures,
+  predictCoco,
+  runHead8,
+  type NanoDet,
+} from './nanoDet';
 import {resampleRegion, type RgbImage, type Size} from './rgbImage';
 
 const CROP_SIZE = {width: 96, height: 96};
@@ -41,7 +55,7 @@ const sliceCenter = (map: tf.Tensor4D, marginCells: number): tf.Tensor4D => {
   );
 };
 
-/** The crop head's input: NanoDet's features of `region` at a fixed scale. */
+/** The crop head's input: NanoDet's COCO logits and features of `region` at a fixed scale. */
 export const getCropFeatures = async (
   nanoDet: NanoDet,
   image: RgbImage,
@@ -50,7 +64,13 @@ export const getCropFeatures = async (
   const crop = await resampleRegion(image, region, CROP_SIZE);
   return computeVector(() => {
     const maps = extractFeatures(nanoDet, createInput(crop));
+    // NanoDet recognises an object of the crop's scale at stride 8. The extra
+    // margin of one cell absorbs the convolution's padding.
+    const head8 = sliceCenter(runHead8(nanoDet, sliceCenter(maps.neck8, 3)), 1);
+    const cocoOutput = tf.max(predictCoco(nanoDet, 'head8', head8), [0, 1, 2]);
     const parts = [
+      tf.slice(cocoOutput, 0, COCO_CLASS_COUNT),
+      tf.avgPool(head8, 2, 2, 'valid'),
       poolToGrid(maps.backbone8),
       poolToGrid(maps.backbone16),
       tf.max(sliceCenter(maps.backbone8, 3), [1, 2]),
@@ -68,11 +88,14 @@ export const classifyCandidate = async (
   head: Head,
   image: RgbImage,
   candidate: Box,
-): Promise<Prediction> => {
+): Promise<Prediction & {cocoClockScore: number}> => {
   const region = getCropRegion(candidate, image);
   const features = await getCropFeatures(nanoDet, image, region);
   const output = computeVector(() =>
     runHead(head, tf.tensor2d(features, [1, features.length])),
   );
-  return decodeHeadOutput(output, region);
+  return {
+    ...decodeHeadOutput(output, region),
+    cocoClockScore: sigmoid(features[COCO_CLASS_INDEXES.clock] ?? -Infinity),
+  };
 };

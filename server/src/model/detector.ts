@@ -28,7 +28,7 @@ export type RawDetections = {
 const PASS_LONG_SIDES_PX = [576, 256];
 
 /** Each candidate costs a NanoDet pass on its crop, so this bounds the latency. */
-const MAX_CANDIDATE_COUNT = 12;
+const CANDIDATE_LIMITS = {maxCount: 12, minConfidence: 0.1};
 
 /** The proposal stage's share in the geometric mean of both stages' scores. */
 const PROPOSAL_SCORE_WEIGHT = 1 / 3;
@@ -95,18 +95,27 @@ export const detectObjects = async (
   }
   const candidates = selectCandidates(
     passes.flatMap(pass => pass.predictions),
-    MAX_CANDIDATE_COUNT,
+    CANDIDATE_LIMITS,
   );
   const {nanoDet, cropHead} = networks;
-  return {
-    trained: await Promise.all(
-      candidates.map(async candidate =>
-        combineStages(
-          candidate,
-          await classifyCandidate(nanoDet, cropHead, image, candidate),
-        ),
-      ),
-    ),
+  const detections: RawDetections = {
+    trained: [],
     coco: passes.flatMap(pass => pass.cocoDetections),
   };
+  for (const candidate of candidates) {
+    const refined = await classifyCandidate(
+      nanoDet,
+      cropHead,
+      image,
+      candidate,
+    );
+    detections.trained.push(combineStages(candidate, refined));
+    // The passes above omit the head that finds small clocks; the crop runs it.
+    detections.coco.push({
+      ...clipBox(refined),
+      label: 'clock',
+      confidence: refined.cocoClockScore,
+    });
+  }
+  return detections;
 };

@@ -9,6 +9,7 @@ import {
   loadNanoDet,
   predictCoco,
   readNanoDetFile,
+  runHead8,
 } from './nanoDet';
 import {getCellFeatures, runProposalHead} from './proposalStage';
 
@@ -36,14 +37,17 @@ test("the forward pass equals the published graph's", async () => {
   ]);
   const input = createNoise([1, 416, 416, 3]);
   const expected = graph.execute(tf.transpose(input, [0, 3, 1, 2]), [
+    'PartitionedCall/Add_29',
     'PartitionedCall/Add_33',
     'PartitionedCall/Add_37',
   ]);
   const maps = extractFeatures(nanoDet, input);
-  const stride16 = predictCoco(nanoDet, maps, 'head16');
-  const stride32 = predictCoco(nanoDet, maps, 'head32');
-  assert.ok(getMaxDifference(stride16, expected[0]) < 0.001);
-  assert.ok(getMaxDifference(stride32, expected[1]) < 0.001);
+  const stride8 = predictCoco(nanoDet, 'head8', runHead8(nanoDet, maps.neck8));
+  const stride16 = predictCoco(nanoDet, 'head16', maps.head16);
+  const stride32 = predictCoco(nanoDet, 'head32', maps.head32);
+  assert.ok(getMaxDifference(stride8, expected[0]) < 0.001);
+  assert.ok(getMaxDifference(stride16, expected[1]) < 0.001);
+  assert.ok(getMaxDifference(stride32, expected[2]) < 0.001);
 });
 
 test('the proposal head gives the same output in serving as on the training features', () => {

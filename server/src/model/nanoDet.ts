@@ -13,11 +13,11 @@ import type {RgbImage} from './rgbImage';
 export const MAX_STRIDE_PX = 32;
 
 /**
- * NHWC feature maps, named by stride. NanoDet's stride-8 head is omitted: it
- * costs a fifth of a pass and serves only the smallest COCO objects.
+ * NHWC feature maps, named by stride. The stride-8 head costs a fifth of a pass,
+ * so only its input is here, and `runHead8` computes it where it is needed.
  */
 export type FeatureMaps = Record<
-  'backbone8' | 'backbone16' | 'backbone32' | 'head16' | 'head32',
+  'backbone8' | 'backbone16' | 'backbone32' | 'neck8' | 'head16' | 'head32',
   tf.Tensor4D
 >;
 export type NanoDet = {filter: tf.Tensor4D; bias: tf.Tensor1D}[];
@@ -144,16 +144,21 @@ export const extractFeatures = (
       backbone8,
       backbone16,
       backbone32,
+      neck8,
       head16: convolve(nanoDet, 30, neck16),
       head32: convolve(nanoDet, 32, neck32),
     };
   });
 
-const COCO_LAYER_INDEXES = {head16: 31, head32: 33};
+export const runHead8 = (nanoDet: NanoDet, neck8: tf.Tensor4D): tf.Tensor4D =>
+  convolve(nanoDet, 28, neck8);
 
-/** Per cell: 80 COCO class logits, then 4 × 11 distance-bin logits. */
+export const COCO_CLASS_COUNT = 80;
+const COCO_LAYER_INDEXES = {head8: 29, head16: 31, head32: 33};
+
+/** Per cell: the COCO class logits, then 4 × 11 distance-bin logits. */
 export const predictCoco = (
   nanoDet: NanoDet,
-  maps: FeatureMaps,
-  mapName: keyof typeof COCO_LAYER_INDEXES,
-): tf.Tensor4D => convolve(nanoDet, COCO_LAYER_INDEXES[mapName], maps[mapName]);
+  headName: keyof typeof COCO_LAYER_INDEXES,
+  headMap: tf.Tensor4D,
+): tf.Tensor4D => convolve(nanoDet, COCO_LAYER_INDEXES[headName], headMap);

@@ -12,7 +12,6 @@ import type {Size} from './rgbImage';
 
 export const CELL_SIZE_PX = 8;
 const ANCHOR_SIZE_PX = 48;
-const MIN_CANDIDATE_CONFIDENCE = 0.1;
 const MAX_CANDIDATE_IOU = 0.35;
 
 /** The anchor of the cell at `cellIndex`, counted row by row. */
@@ -85,12 +84,12 @@ export const predictCells = (
 
 export const selectCandidates = (
   predictions: Prediction[],
-  maxCount: number,
+  {maxCount, minConfidence}: {maxCount: number; minConfidence: number},
 ): Prediction[] =>
   suppressOverlaps(
     predictions.filter(
       ({confidence, x, y, w, h}) =>
-        confidence >= MIN_CANDIDATE_CONFIDENCE &&
+        confidence >= minConfidence &&
         [x + w / 2, y + h / 2].every(center => center > 0 && center < 1),
     ),
     (kept, candidate) => getIou(kept, candidate) > MAX_CANDIDATE_IOU,

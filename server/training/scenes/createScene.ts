@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import {toPipeline, toRgbImage, type RgbImage} from '../../src/model/rgbImage';
-import {IGNORE_LABEL, type Photo} from '../photoDirectory';
+import {hasTrainedLabel, type Photo} from '../photoDirectory';
 import type {Random} from '../random';
 import {
   createSurface,
@@ -12,24 +12,25 @@ import {
 import type {LabelledSprite} from './createSprite';
 import {pasteSprite} from './pasteSprite';
 
-type SceneFactory = (
+export type SceneFactory = (
   photos: Photo[],
   sprites: LabelledSprite[],
   random: Random,
 ) => Promise<Scene>;
 
-const createRealObjectScene: SceneFactory = (photos, _, random) => {
-  const {photo, box} = random.pick(
-    photos.flatMap(candidate =>
-      candidate.boxes
-        .filter(({label}) => label !== IGNORE_LABEL)
-        .map(labelledBox => ({photo: candidate, box: labelledBox})),
+export const pickRealObject = (photos: Photo[], random: Random) =>
+  random.pick(
+    photos.flatMap(photo =>
+      photo.boxes.filter(hasTrainedLabel).map(box => ({photo, box})),
     ),
   );
+
+export const createRealObjectScene: SceneFactory = (photos, _, random) => {
+  const {photo, box} = pickRealObject(photos, random);
   return cropPhoto(photo, random.logUniform(0.75, 2.6), random, box);
 };
 
-const createRealRoomScene: SceneFactory = (photos, _, random) =>
+export const createRealRoomScene: SceneFactory = (photos, _, random) =>
   cropPhoto(random.pick(photos), random.logUniform(0.5, 2.5), random);
 
 const createFurnishedRoomScene: SceneFactory = async (
@@ -97,15 +98,19 @@ export const simulateCamera = async (
   return toRgbImage(sharp(jpeg));
 };
 
-export const createScene: SceneFactory = async (photos, sprites, random) => {
-  const {image, boxes} = await random.pick(SCENE_FACTORIES)(
-    photos,
-    sprites,
-    random,
-  );
+export const finishScene = async (
+  {image, boxes}: Scene,
+  random: Random,
+): Promise<Scene> => {
   const scene = {
     image: await simulateCamera(image, random),
     boxes: keepVisibleBoxes(boxes),
   };
   return random.chance(0.5) ? mirrorScene(scene) : scene;
 };
+
+export const createScene: SceneFactory = async (photos, sprites, random) =>
+  finishScene(
+    await random.pick(SCENE_FACTORIES)(photos, sprites, random),
+    random,
+  );
