@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
   normalizeTitle,
@@ -30,6 +30,25 @@ export const EditableTitle = ({title, onRename}: EditableTitleProps) => {
     setError(null);
   };
 
+  /** Returns the reason when the input is not a valid title. */
+  const saveInput = (): TitleError | null => {
+    const newTitle = normalizeTitle(input ?? title);
+    const titleError = validateTitle(newTitle);
+    if (titleError === null && newTitle !== title) {
+      onRename(newTitle);
+    }
+    return titleError;
+  };
+
+  // Leaving the screen keeps a typed name; only Cancel discards it.
+  const saveOnUnmount = useEffectEvent(saveInput);
+  useEffect(
+    () => () => {
+      saveOnUnmount();
+    },
+    [],
+  );
+
   if (input === null) {
     return (
       <View style={styles.heading}>
@@ -47,14 +66,10 @@ export const EditableTitle = ({title, onRename}: EditableTitleProps) => {
   }
 
   const submitInput = () => {
-    const newTitle = normalizeTitle(input);
-    const newError = validateTitle(newTitle);
-    setError(newError);
-    if (newError === null) {
+    const titleError = saveInput();
+    setError(titleError);
+    if (titleError === null) {
       setInput(null);
-      if (newTitle !== title) {
-        onRename(newTitle);
-      }
     }
   };
 

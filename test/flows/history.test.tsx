@@ -146,6 +146,21 @@ test('a title of 61 characters is refused and stays in the field', async () => {
   expect(getScreen().getByLabelText('Name')).toHaveDisplayValue('a'.repeat(61));
 });
 
+test.each([
+  ['Back keeps', [], 'Room 7'],
+  ['Cancel discards', ['Cancel'], 'Wi-Fi · Lisbon · 21:42'],
+])('%s a typed name', async (_description, buttonNames, expectedTitle) => {
+  await seedScan(phone, 'wifi');
+  await openScan(/Lisbon/);
+  await pressButton('Rename');
+  await typeText('Name', 'Room 7');
+  for (const name of [...buttonNames, 'Back']) {
+    await pressButton(name);
+  }
+
+  expect(getScreen().getByText(expectedTitle)).toBeOnTheScreen();
+});
+
 test('cancelling the confirmation keeps the scan', async () => {
   await seedScan(phone, 'wifi');
   await openHistory();

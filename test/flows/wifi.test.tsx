@@ -77,6 +77,15 @@ test('with location denied the scan runs under "Unknown network"', async () => {
   expect(getScreen().getByText('2 devices to check')).toBeOnTheScreen();
 });
 
+test('the summary counts the devices that could not be identified', async () => {
+  await launchApp(phone);
+  await runWifiScan();
+
+  expect(
+    getScreen().getByText(/^9 devices found in \d s · 1 unidentified$/),
+  ).toBeOnTheScreen();
+});
+
 test('a network without cameras reads "Nothing flagged" with the blind spot', async () => {
   phone.lan.hosts = cameraFreeHosts;
   await launchApp(phone);

@@ -1,7 +1,7 @@
 import type {Scan} from '../../../domain/scans/scan';
 import type {ScanResult} from '../../../domain/scans/scanResult';
 import type {NetworkDevice} from '../../../domain/wifi/networkDevice';
-import {formatDuration} from '../../../helpers/format';
+import {formatDuration, joinWithDots} from '../../../helpers/format';
 import {Footnote} from '../../Footnote';
 import {createCardBlock, createGroupBlocks} from '../../lists/blocks';
 import type {ResultDescription} from '../describeResult';
@@ -39,7 +39,7 @@ export const describeWifiResult = (
         element: <NetworkDeviceRow scan={scan} device={device} />,
       })),
     );
-  const unidentifiedBlocks = createDeviceBlocks('unidentified');
+  const unidentifiedCount = getGroupDevices('unidentified').length;
 
   return {
     picture: (
@@ -50,14 +50,18 @@ export const describeWifiResult = (
         hubText={String(devices.length)}
       />
     ),
-    summary: resultMessages.describeDeviceCount(
-      devices.length,
-      formatDuration(scan.durationSec),
-    ),
+    summary: joinWithDots([
+      resultMessages.describeDeviceCount(
+        devices.length,
+        formatDuration(scan.durationSec),
+      ),
+      unidentifiedCount > 0 &&
+        messages.describeUnidentifiedCount(unidentifiedCount),
+    ]),
     blocks: [
       ...createDeviceBlocks('flagged'),
-      ...unidentifiedBlocks,
-      ...(unidentifiedBlocks.length > 0
+      ...createDeviceBlocks('unidentified'),
+      ...(unidentifiedCount > 0
         ? [
             createCardBlock(
               'unidentifiedNote',

@@ -111,6 +111,7 @@ export const messages = {
   },
   unidentifiedNote:
     'These are on the network but say nothing about themselves. Most are phones and smart plugs, but cloud cameras look the same.',
+  describeUnidentifiedCount: (count: number) => `${count}\u00a0unidentified`,
   describePorts: (ports: number[]) =>
     ports.length === 0
       ? 'No open ports'
