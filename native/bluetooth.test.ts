@@ -17,11 +17,11 @@ const createListener = () => ({
   onError: jest.fn(),
 });
 
-const emit = (eventName, event) =>
+const emitNativeEvent = (eventName, event) =>
   reactNative.DeviceEventEmitter.emit(eventName, event);
 
 const emitDevice = fields =>
-  emit('ScanEvent', [
+  emitNativeEvent('ScanEvent', [
     null,
     {
       id: 'AA:BB',
@@ -37,7 +37,7 @@ const emitDevice = fields =>
   ]);
 
 const emitError = errorCode =>
-  emit('ScanEvent', [JSON.stringify({errorCode}), null]);
+  emitNativeEvent('ScanEvent', [JSON.stringify({errorCode}), null]);
 
 const exhaustAndroidStarts = () => {
   reactNative.Platform.OS = 'android';
@@ -64,7 +64,7 @@ test('getState waits until the state is known', async () => {
   nativeModule.state.mockResolvedValue('Unknown');
   const state = bluetooth.getState();
   await jest.advanceTimersByTimeAsync(0);
-  emit('StateChangeEvent', 'PoweredOff');
+  emitNativeEvent('StateChangeEvent', 'PoweredOff');
 
   expect(await state).toBe('poweredOff');
 });

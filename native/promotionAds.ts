@@ -8,13 +8,16 @@ const showPromotion = (navigator: Navigator) =>
     const originScreenId = navigator.getVisibleScreenId();
     let hasLeftOrigin = false;
 
-    const settle = (outcome: AdOutcome) => {
+    const settleOutcome = (outcome: AdOutcome) => {
       clearTimeout(appearTimer);
       unsubscribe();
       resolve(outcome);
     };
 
-    const appearTimer = setTimeout(() => settle('failed'), APPEAR_TIMEOUT_MS);
+    const appearTimer = setTimeout(
+      () => settleOutcome('failed'),
+      APPEAR_TIMEOUT_MS,
+    );
 
     // The screen cannot call `onClose` if its push was dropped or its first render threw.
     const unsubscribe = navigator.onChange(() => {
@@ -22,12 +25,12 @@ const showPromotion = (navigator: Navigator) =>
         hasLeftOrigin = true;
         clearTimeout(appearTimer);
       } else if (hasLeftOrigin) {
-        settle('closed');
+        settleOutcome('closed');
       }
     });
 
     navigator.push('Promotion', {
-      onClose: isCompleted => settle(isCompleted ? 'earned' : 'closed'),
+      onClose: isCompleted => settleOutcome(isCompleted ? 'earned' : 'closed'),
     });
   });
 

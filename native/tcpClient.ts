@@ -71,13 +71,13 @@ export const tcpClient: TcpClient = {
         socket.destroy();
         resolve({status: 'timeout'});
       }, timeoutMs + WATCHDOG_MARGIN_MS);
-      const settle = (result: TcpConnectResult) => {
+      const settleResult = (result: TcpConnectResult) => {
         clearTimeout(watchdog);
         resolve(result);
       };
-      socket.on('error', error => settle(classifyError(error)));
+      socket.on('error', error => settleResult(classifyError(error)));
       socket.connect({host, port, connectTimeout: timeoutMs}, () =>
-        settle({status: 'open', connection: wrapSocket(socket)}),
+        settleResult({status: 'open', connection: wrapSocket(socket)}),
       );
     }),
 };

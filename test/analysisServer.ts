@@ -1,4 +1,4 @@
-// The stand-in for the backend: POST /analyze on loopback, in one of four modes.
+// A fake backend: POST /analyze on loopback, in one of four modes.
 import {once} from 'node:events';
 import {createServer, type IncomingHttpHeaders} from 'node:http';
 import type {AddressInfo} from 'node:net';

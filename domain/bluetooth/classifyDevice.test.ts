@@ -5,7 +5,7 @@ import {
 import {classifyDevice} from './classifyDevice';
 import {DeviceProfile} from './DeviceProfile';
 
-const classify = fields => {
+const classifyAdvertisement = fields => {
   const profile = new DeviceProfile();
   profile.addAdvertisement(createAdvertisement(fields));
   return classifyDevice(profile);
@@ -31,7 +31,7 @@ test.each([
   'Remote Cam',
   '智能摄像机',
 ])('the name %p is camera-like', name => {
-  expect(classify({name})).toMatchObject({
+  expect(classifyAdvertisement({name})).toMatchObject({
     flag: 'camera_like',
     evidence: 'name',
   });
@@ -59,7 +59,7 @@ test.each([
   'X5 Stereo',
   'X-T30 Earbuds',
 ])('the name %p is not flagged', name => {
-  expect(classify({name}).flag).toBeNull();
+  expect(classifyAdvertisement({name}).flag).toBeNull();
 });
 
 test.each([
@@ -68,7 +68,10 @@ test.each([
   ['service', {serviceDataHex: {[expandUuid('fea6')]: '01'}}],
   ['manufacturer', {manufacturerDataHex: '9903'}],
 ])('an unnamed camera is flagged by its %s', (evidence, fields) => {
-  expect(classify(fields)).toMatchObject({flag: 'camera_like', evidence});
+  expect(classifyAdvertisement(fields)).toMatchObject({
+    flag: 'camera_like',
+    evidence,
+  });
 });
 
 test.each([
@@ -80,12 +83,17 @@ test.each([
 ])(
   'the identifier of %s, which makes many products, only names the vendor',
   (vendor, manufacturerDataHex) => {
-    expect(classify({manufacturerDataHex})).toMatchObject({vendor, flag: null});
+    expect(classifyAdvertisement({manufacturerDataHex})).toMatchObject({
+      vendor,
+      flag: null,
+    });
   },
 );
 
 test('a camera maker’s remote control is not flagged', () => {
-  expect(classify({name: 'ML-L7', manufacturerDataHex: '9903'})).toMatchObject({
+  expect(
+    classifyAdvertisement({name: 'ML-L7', manufacturerDataHex: '9903'}),
+  ).toMatchObject({
     kind: 'accessory',
     flag: null,
   });
@@ -93,7 +101,7 @@ test('a camera maker’s remote control is not flagged', () => {
 
 test('a camera with a harmless name is flagged by its maker', () => {
   expect(
-    classify({name: 'Bedroom lamp', manufacturerDataHex: '190c'}),
+    classifyAdvertisement({name: 'Bedroom lamp', manufacturerDataHex: '190c'}),
   ).toMatchObject({flag: 'camera_like', evidence: 'manufacturer'});
 });
 
@@ -103,15 +111,23 @@ test.each([
   ['Samsung SmartTag', {serviceDataHex: {[expandUuid('fd5a')]: '13'}}],
   ['Google Find Hub', {serviceDataHex: {[expandUuid('feaa')]: '40'}}],
 ])('%s is labelled as a tracker', (vendor, fields) => {
-  expect(classify(fields)).toMatchObject({vendor, kind: 'tracker', flag: null});
+  expect(classifyAdvertisement(fields)).toMatchObject({
+    vendor,
+    kind: 'tracker',
+    flag: null,
+  });
 });
 
 test('an iPhone in the Find My network is not a tracker', () => {
-  expect(classify({manufacturerDataHex: '4c00121900'}).kind).toBe('other');
+  expect(classifyAdvertisement({manufacturerDataHex: '4c00121900'}).kind).toBe(
+    'other',
+  );
 });
 
 test('an iBeacon is not attributed to Apple', () => {
-  expect(classify({manufacturerDataHex: '4c000215'})).toMatchObject({
+  expect(
+    classifyAdvertisement({manufacturerDataHex: '4c000215'}),
+  ).toMatchObject({
     kind: 'beacon',
     vendor: null,
     flag: null,
@@ -119,12 +135,14 @@ test('an iBeacon is not attributed to Apple', () => {
 });
 
 test('a device with neither a name nor a known manufacturer is unknown', () => {
-  expect(classify({manufacturerDataHex: 'e502'})).toMatchObject({
+  expect(classifyAdvertisement({manufacturerDataHex: 'e502'})).toMatchObject({
     manufacturerId: 741,
     flag: 'unknown',
   });
 });
 
 test('a payload too short for a company identifier is ignored', () => {
-  expect(classify({manufacturerDataHex: '4c'}).manufacturerId).toBeNull();
+  expect(
+    classifyAdvertisement({manufacturerDataHex: '4c'}).manufacturerId,
+  ).toBeNull();
 });

@@ -20,7 +20,7 @@ const SATURATED_LUMINANCE = 248;
 /** A blob ends where the luminance has fallen by this share of its contrast. */
 const OUTLINE_CONTRAST_SHARE = 0.4;
 const MAX_ASPECT_RATIO = 2;
-/** The smallest circle fits inside the dark glass around a pinhole's glint. */
+/** The smallest circle fits inside the dark glass around a pinhole's specular highlight. */
 const BACKGROUND_RADII_PX = [3, 4, 5, 7, 11];
 /**
  * Of the background radius. The top of a broad glare is a paraboloid, whose

@@ -1,5 +1,5 @@
 import type {Candidate} from './candidate';
-import {reduceToAnalysisSize} from './downsample';
+import {reduceToAnalysisSize} from './downsampleImage';
 import {findLightSources} from './findLightSources';
 import type {LuminanceImage} from './luminanceImage';
 import {selectCandidates} from './selectCandidates';

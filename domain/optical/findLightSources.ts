@@ -1,4 +1,4 @@
-import {downsample} from './downsample';
+import {downsampleImage} from './downsampleImage';
 import {findBlobs, type Blob} from './findBlobs';
 import type {LuminanceImage} from './luminanceImage';
 
@@ -12,7 +12,7 @@ const DOWNSAMPLE_FACTORS = [1, 4];
 /** Finds the points of light in a dark frame. */
 export const findLightSources = (image: LuminanceImage): Blob[] =>
   DOWNSAMPLE_FACTORS.flatMap(factor =>
-    findBlobs(downsample(image, factor), MIN_CONTRAST)
+    findBlobs(downsampleImage(image, factor), MIN_CONTRAST)
       .filter(({radiusPx}) => radiusPx >= MIN_RADIUS_PX)
       .map(blob => ({
         ...blob,

@@ -49,20 +49,20 @@ describe.each([
   });
 
   test('a streak is not a candidate', () => {
-    const reflection = (x, y) => spot(140 + (x - 140) / 6, y);
+    const getReflection = (x, y) => spot(140 + (x - 140) / 6, y);
 
-    expect(findSpecularHighlights(drawPair({roomLight, reflection}))).toEqual(
-      [],
-    );
+    expect(
+      findSpecularHighlights(drawPair({roomLight, reflection: getReflection})),
+    ).toEqual([]);
   });
 });
 
 test('a matt white dot is not a candidate in a dim room', () => {
-  const surface = (x, y) => getTileLuminance(x, y) + spot(x, y);
+  const getSurface = (x, y) => getTileLuminance(x, y) + spot(x, y);
 
-  expect(findSpecularHighlights(drawPair({surface, roomLight: 0.2}))).toEqual(
-    [],
-  );
+  expect(
+    findSpecularHighlights(drawPair({surface: getSurface, roomLight: 0.2})),
+  ).toEqual([]);
 });
 
 test('a highlight beside an LED is a candidate', () => {
@@ -78,11 +78,11 @@ test('only the five strongest highlights are returned, strongest first', () => {
   const spots = [80, 180, 100, 160, 120, 140].map((amplitude, index) =>
     createSpot(48 * (index + 1), 320, amplitude),
   );
-  const reflection = (x, y) =>
+  const getReflection = (x, y) =>
     spots.reduce((sum, getSpot) => sum + getSpot(x, y), 0);
 
   const candidates = findSpecularHighlights(
-    drawPair({reflection, surface: () => 50}),
+    drawPair({reflection: getReflection, surface: () => 50}),
   );
 
   expect(candidates.map(({x}) => x.toFixed(1))).toEqual([

@@ -1,6 +1,6 @@
 import {alignFrames} from './alignFrames';
 import type {Candidate} from './candidate';
-import {reduceToAnalysisSize} from './downsample';
+import {reduceToAnalysisSize} from './downsampleImage';
 import {findBlobs} from './findBlobs';
 import {findLightSources} from './findLightSources';
 import {

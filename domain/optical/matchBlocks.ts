@@ -1,4 +1,4 @@
-import {downsample} from './downsample';
+import {downsampleImage} from './downsampleImage';
 import type {LuminanceImage} from './luminanceImage';
 import type {PixelPoint} from './pixelSampling';
 
@@ -62,7 +62,7 @@ const extractDetail = ({
 };
 
 /** Normalized cross-correlation of `block` with the shifted block of `target`. */
-const correlate = (
+const correlateBlocks = (
   source: DetailImage,
   target: DetailImage,
   block: Block,
@@ -109,7 +109,7 @@ const findShift = (
   range: number,
 ) => {
   const getCorrelation = (x: number, y: number) =>
-    correlate(source, target, block, {x, y});
+    correlateBlocks(source, target, block, {x, y});
   let best = {...initialShift, correlation: 0};
   for (let y = initialShift.y - range; y <= initialShift.y + range; y++) {
     for (let x = initialShift.x - range; x <= initialShift.x + range; x++) {
@@ -155,8 +155,8 @@ const listBlocks = (
   });
 
 const findGlobalShift = (source: LuminanceImage, target: LuminanceImage) => {
-  const coarseSource = extractDetail(downsample(source, COARSE_FACTOR));
-  const coarseTarget = extractDetail(downsample(target, COARSE_FACTOR));
+  const coarseSource = extractDetail(downsampleImage(source, COARSE_FACTOR));
+  const coarseTarget = extractDetail(downsampleImage(target, COARSE_FACTOR));
   const block = {
     left: 0,
     top: 0,
@@ -178,8 +178,8 @@ export const matchBlocks = (
   sourceFrame: LuminanceImage,
   targetFrame: LuminanceImage,
 ): Correspondence[] => {
-  const source = downsample(sourceFrame, LEVEL_FACTOR);
-  const target = downsample(targetFrame, LEVEL_FACTOR);
+  const source = downsampleImage(sourceFrame, LEVEL_FACTOR);
+  const target = downsampleImage(targetFrame, LEVEL_FACTOR);
   const globalShift = findGlobalShift(source, target);
   const sourceDetail = extractDetail(source);
   const targetDetail = extractDetail(target);

@@ -50,18 +50,18 @@ export const scanWifi = async (
   }
 
   const interruptions: ScanLimitation[] = [];
-  const interrupt = (reason: ScanLimitation | null) => {
+  const interruptScan = (reason: ScanLimitation | null) => {
     if (reason !== null && !controller.signal.aborted) {
       interruptions.push(reason);
       controller.abort();
     }
   };
   const verifyConnection = async () =>
-    interrupt(
+    interruptScan(
       detectInterruption(connection, await network.getWifiConnection()),
     );
   const verifyForeground = () =>
-    interrupt(appLifecycle.isInForeground() ? null : 'appBackgrounded');
+    interruptScan(appLifecycle.isInForeground() ? null : 'appBackgrounded');
 
   const cleanups = [
     await network.bindToWifi(),

@@ -40,14 +40,14 @@ export class TaskScope {
       return Promise.resolve();
     }
     return new Promise(resolve => {
-      const finish = () => {
+      const finishWait = () => {
         cancelTimer();
         removeCloseListener();
         resolve();
       };
-      const cancelTimer = this.clock.startTimer(timeoutMs, finish);
-      const removeCloseListener = this.onClose(finish);
-      start?.(finish);
+      const cancelTimer = this.clock.startTimer(timeoutMs, finishWait);
+      const removeCloseListener = this.onClose(finishWait);
+      start?.(finishWait);
     });
   }
 

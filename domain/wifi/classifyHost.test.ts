@@ -9,7 +9,7 @@ const macPrefixTable = new Map([
   ['5CE931', 'TP-Link'],
 ]);
 
-const classify = ({ports = [], ip = '192.168.1.64', ...values}) =>
+const classifyEvidence = ({ports = [], ip = '192.168.1.64', ...values}) =>
   createHostClassifier(
     macPrefixTable,
     '192.168.1.1',
@@ -62,7 +62,7 @@ describe('families', () => {
     [null, {friendlyName: '客厅摄像头'}],
     [null, {ports: [8800]}],
   ])('a camera by %s is recognized from %j', (vendor, values) => {
-    const device = classify(values);
+    const device = classifyEvidence(values);
 
     expect(device).toMatchObject({kind: 'camera', vendor});
     expect(isDeviceFlagged(device)).toBe(true);
@@ -93,7 +93,7 @@ describe('families', () => {
     ['unidentified', {hostname: 'ESP_1A2B3C.lan'}],
     ['unidentified', {banner: 'lighttpd', ports: [80, 6668, 9000]}],
   ])('a device of kind %s is not flagged for %j', (kind, values) => {
-    expect(classify(values)).toMatchObject({kind, evidence: []});
+    expect(classifyEvidence(values)).toMatchObject({kind, evidence: []});
   });
 
   test('a name that is a hexadecimal identifier is never flagged', () => {
@@ -103,7 +103,7 @@ describe('families', () => {
     );
     fc.assert(
       fc.property(identifier, hostname => {
-        expect(classify({hostname}).evidence).toEqual([]);
+        expect(classifyEvidence({hostname}).evidence).toEqual([]);
       }),
       {seed: 1, numRuns: 3000},
     );
@@ -112,7 +112,7 @@ describe('families', () => {
 
 describe('badges', () => {
   test('a Windows computer with port 554 open has only the stream badge', () => {
-    expect(classify({ports: [445, 554, 2869]})).toMatchObject({
+    expect(classifyEvidence({ports: [445, 554, 2869]})).toMatchObject({
       kind: 'computer',
       streamPort: true,
       cameraBrand: false,
@@ -121,7 +121,7 @@ describe('badges', () => {
   });
 
   test("a camera maker's MAC prefix sets only the brand badge", () => {
-    expect(classify({mac: 'c0-51-7e-01-02-03'})).toMatchObject({
+    expect(classifyEvidence({mac: 'c0-51-7e-01-02-03'})).toMatchObject({
       mac: 'C0:51:7E:01:02:03',
       vendor: 'Hikvision',
       cameraBrand: true,
@@ -130,28 +130,35 @@ describe('badges', () => {
   });
 
   test('a camera maker in the host name sets the brand badge', () => {
-    expect(classify({hostname: 'dahua-hall'}).cameraBrand).toBe(true);
+    expect(classifyEvidence({hostname: 'dahua-hall'}).cameraBrand).toBe(true);
   });
 
   test('a camera port alone does not set the brand badge', () => {
-    expect(classify({ports: [37777]})).toMatchObject({
+    expect(classifyEvidence({ports: [37777]})).toMatchObject({
       cameraBrand: false,
       cameraFingerprint: true,
     });
   });
 
   test('a harmless name does not hide a camera protocol', () => {
-    expect(classify({hostname: 'iPhone', reply: 'pppp'}).kind).toBe('camera');
+    expect(classifyEvidence({hostname: 'iPhone', reply: 'pppp'}).kind).toBe(
+      'camera',
+    );
   });
 
   test('a gateway that is itself a camera is flagged', () => {
-    expect(classify({ip: '192.168.1.1', ports: [8800]}).kind).toBe('camera');
+    expect(classifyEvidence({ip: '192.168.1.1', ports: [8800]}).kind).toBe(
+      'camera',
+    );
   });
 
   test('evidence is ordered from strongest to weakest', () => {
     expect(
-      classify({ports: [554, 37777], hostname: 'IPCAM', reply: 'onvif:X1'})
-        .evidence,
+      classifyEvidence({
+        ports: [554, 37777],
+        hostname: 'IPCAM',
+        reply: 'onvif:X1',
+      }).evidence,
     ).toEqual([
       {type: 'onvifReply', detail: 'X1'},
       {type: 'cameraName', detail: 'IPCAM'},

@@ -23,22 +23,24 @@ export const captureFrame = async (
 ): Promise<CameraFrame> => {
   // Disposed together: on Android a resized image can share its source's bitmap.
   const nativeObjects: {dispose(): void}[] = [];
-  const track = <NativeObject extends {dispose(): void}>(
+  const trackObject = <NativeObject extends {dispose(): void}>(
     nativeObject: NativeObject,
   ) => {
     nativeObjects.push(nativeObject);
     return nativeObject;
   };
   try {
-    const photo = track(
+    const photo = trackObject(
       await photoOutput.capturePhoto(
         {flashMode: 'off', enableShutterSound: false},
         {},
       ),
     );
-    const fullImage = track(await photo.toImageAsync());
-    const image = track(await resizeImage(fullImage, longSidePx));
-    const smallImage = track(await resizeImage(image, luminanceLongSidePx));
+    const fullImage = trackObject(await photo.toImageAsync());
+    const image = trackObject(await resizeImage(fullImage, longSidePx));
+    const smallImage = trackObject(
+      await resizeImage(image, luminanceLongSidePx),
+    );
     const jpeg = await image.toEncodedImageDataAsync(
       'jpg',
       Math.round(jpegQuality * MAX_JPEG_QUALITY),

@@ -31,7 +31,7 @@ const openWithMarker = async () => {
   await tapPicture(100, 100);
 };
 
-const findGlints = async () => {
+const searchForCandidates = async () => {
   await pressButton('Find glints');
   await advanceTime(700);
   await advanceTime(700);
@@ -114,7 +114,7 @@ describe('Lens mode', () => {
 
   test('a candidate counts only once it is tapped, and Undo restores it', async () => {
     await openCamera(phone);
-    await findGlints();
+    await searchForCandidates();
     fireEvent.press(getCandidates()[0]);
     expectText('Save · 1 mark');
     expect(getCandidates()).toHaveLength(1);

@@ -23,7 +23,7 @@ const openTab = async () => {
   await selectTab('Magnetic');
 };
 
-const calibrate = async () => {
+const waitForCalibration = async () => {
   await openTab();
   await advanceTime(3200);
 };
@@ -34,7 +34,7 @@ const holdMagnet = async () => {
 };
 
 test('acceptance check 5: after calibration a magnet raises the reading, vibrates and counts a spike', async () => {
-  await calibrate();
+  await waitForCalibration();
   expect(getScreen().getByLabelText('Baseline µT: 48.0')).toBeOnTheScreen();
   await holdMagnet();
 
@@ -53,7 +53,7 @@ test('the screen asks to keep still and disables Save during calibration', async
 });
 
 test('a spike is announced', async () => {
-  await calibrate();
+  await waitForCalibration();
   await holdMagnet();
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
@@ -62,7 +62,7 @@ test('a spike is announced', async () => {
 });
 
 test('Save stops the sensor and saves a session without spikes', async () => {
-  await calibrate();
+  await waitForCalibration();
   await pressButton('Save');
 
   expect(getScreen().getByText('Nothing flagged')).toBeOnTheScreen();
@@ -71,7 +71,7 @@ test('Save stops the sensor and saves a session without spikes', async () => {
 });
 
 test('leaving the tab stops the sensor and saves no session without spikes', async () => {
-  await calibrate();
+  await waitForCalibration();
   await selectTab('History');
 
   expect(phone.magnetometer.subscriberCount).toBe(0);
@@ -80,7 +80,7 @@ test('leaving the tab stops the sensor and saves no session without spikes', asy
 });
 
 test('going to the background saves a session with spikes', async () => {
-  await calibrate();
+  await waitForCalibration();
   await holdMagnet();
   await changePhone(() => phone.appLifecycle.setInForeground(false));
 
@@ -117,7 +117,7 @@ test('a phone without a magnetometer shows "Not available on this device"', asyn
 
 test('samples update the reading without rendering the rest of the screen', async () => {
   const renderBody = jest.spyOn(scrollBodyModule, 'ScrollBody');
-  await calibrate();
+  await waitForCalibration();
   expect(renderBody).toHaveBeenCalled();
   renderBody.mockClear();
   phone.magnetometer.getDisturbanceUt = () => -5;

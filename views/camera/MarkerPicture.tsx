@@ -29,7 +29,7 @@ interface MarkerPictureProps {
   isMarkingDisabled: boolean;
 }
 
-/** Beyond this, digital zoom only blurs a glint. */
+/** Beyond this, digital zoom only blurs a specular highlight. */
 const MAX_USEFUL_ZOOM = 8;
 
 export const MarkerPicture = ({

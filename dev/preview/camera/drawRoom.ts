@@ -10,12 +10,12 @@ type Shape = [
   radius?: number,
 ];
 
-const repeat = (count: number, createShape: (index: number) => Shape) =>
+const repeatShape = (count: number, createShape: (index: number) => Shape) =>
   Array.from({length: count}, (_, index) => createShape(index));
 
 const walls: Shape[] = [
   ['#B5A995', 0, 0, 600, 800],
-  ...repeat(15, index => ['#AEA28D', index * 40, 205, 18, 595]),
+  ...repeatShape(15, index => ['#AEA28D', index * 40, 205, 18, 595]),
   ['#C9C2B5', 0, 0, 600, 196],
   ['#DDD7CB', 0, 196, 600, 10],
 ];
@@ -23,7 +23,7 @@ const walls: Shape[] = [
 const smokeDetector: Shape[] = [
   ['#EFECE5', 336, 128, 108, 30, 14],
   ['#D9D5CB', 350, 148, 80, 26, 13],
-  ...repeat(6, index => ['#7C776D', 352 + index * 13.5, 139, 8, 4, 2]),
+  ...repeatShape(6, index => ['#7C776D', 352 + index * 13.5, 139, 8, 4, 2]),
   ['#25231F', 400, 155, 10, 10, 5],
 ];
 
@@ -42,8 +42,8 @@ const furniture: Shape[] = [
   ['#4E6570', -20, 660, 330, 160, 12],
   ['#4C3726', 340, 492, 190, 320],
   ['#6A4E35', 330, 480, 210, 16, 3],
-  ...repeat(3, index => ['#5A422E', 352, 510 + index * 84, 166, 72, 4]),
-  ...repeat(3, index => ['#A98E5F', 418, 542 + index * 84, 34, 6, 3]),
+  ...repeatShape(3, index => ['#5A422E', 352, 510 + index * 84, 166, 72, 4]),
+  ...repeatShape(3, index => ['#A98E5F', 418, 542 + index * 84, 34, 6, 3]),
   ['#15181B', 348, 424, 110, 56, 10],
 ];
 

@@ -2,7 +2,10 @@ import type {Ref} from 'react';
 import {View} from 'react-native';
 import {AppText} from '../../../components/AppText';
 import {shareFooter} from '../../../components/sharing/createShareText';
-import type {MeasuredBlock, PlacedBlock} from '../../../domain/report/paginate';
+import type {
+  MeasuredBlock,
+  PlacedBlock,
+} from '../../../domain/report/paginateBlocks';
 import {isolateDirection, joinWithDots} from '../../../helpers/format';
 import {createStylesHook} from '../../../helpers/theme';
 import {messages} from '../messages';

@@ -1,4 +1,4 @@
-import {paginate} from '../../../domain/report/paginate';
+import {paginateBlocks} from '../../../domain/report/paginateBlocks';
 import {createCoverBlocks} from './createCoverBlocks';
 import type {PageRenderer} from './createPageRenderer';
 import {createRoomCheckBlocks} from './createRoomCheckBlocks';
@@ -29,7 +29,7 @@ export const layOutPages = async (
     const batch = blocks.slice(start, start + MEASURE_BATCH_SIZE);
     measuredBlocks.push(...(await renderer.measureBlocks(batch)));
   }
-  return paginate(measuredBlocks, BODY_HEIGHT).map(
+  return paginateBlocks(measuredBlocks, BODY_HEIGHT).map(
     (placedBlocks, index, pages) => ({
       pageNumber: index + 1,
       pageCount: pages.length,

@@ -1,7 +1,7 @@
 import {ANALYSIS_LONG_SIDE_PX, type LuminanceImage} from './luminanceImage';
 
 /** Averages blocks of `factor` × `factor` pixels; drops incomplete blocks. */
-export const downsample = (
+export const downsampleImage = (
   image: LuminanceImage,
   factor: number,
 ): LuminanceImage => {
@@ -30,5 +30,5 @@ export const downsample = (
 /** The detectors' sizes in pixels assume a frame of about the analysis size. */
 export const reduceToAnalysisSize = (image: LuminanceImage): LuminanceImage => {
   const scale = Math.max(image.width, image.height) / ANALYSIS_LONG_SIDE_PX;
-  return downsample(image, Math.max(1, Math.round(scale)));
+  return downsampleImage(image, Math.max(1, Math.round(scale)));
 };

@@ -26,7 +26,7 @@ const groupInseparableBlocks = <Block extends MeasuredBlock>(
 };
 
 /** Fills pages of `pageHeight` in order, without cutting a block. */
-export const paginate = <Block extends MeasuredBlock>(
+export const paginateBlocks = <Block extends MeasuredBlock>(
   blocks: Block[],
   pageHeight: number,
 ): PlacedBlock<Block>[][] => {

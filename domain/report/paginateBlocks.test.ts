@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {paginate} from './paginate';
+import {paginateBlocks} from './paginateBlocks';
 
 const createBlock = (name, height, isKeptWithNext = false) => ({
   name,
@@ -16,7 +16,7 @@ test('a block that does not fit starts the next page', () => {
     createBlock('c', 1),
   ];
 
-  expect(getNames(paginate(blocks, 100))).toEqual([['a', 'b'], ['c']]);
+  expect(getNames(paginateBlocks(blocks, 100))).toEqual([['a', 'b'], ['c']]);
 });
 
 test('headings move to the page of the block that follows them', () => {
@@ -27,7 +27,7 @@ test('headings move to the page of the block that follows them', () => {
     createBlock('b', 30),
   ];
 
-  expect(getNames(paginate(blocks, 100))).toEqual([
+  expect(getNames(paginateBlocks(blocks, 100))).toEqual([
     ['a'],
     ['heading', 'subheading', 'b'],
   ]);
@@ -41,7 +41,7 @@ test('a block taller than a page is scaled to fit a page of its own', () => {
   ];
 
   expect(
-    paginate(blocks, 100).map(page => page.map(({scale}) => scale)),
+    paginateBlocks(blocks, 100).map(page => page.map(({scale}) => scale)),
   ).toEqual([[1], [0.25], [1]]);
 });
 
@@ -56,7 +56,7 @@ test('every block is placed once, in order', () => {
   fc.assert(
     fc.property(arbitraryBlocks, blocks => {
       expect(
-        paginate(blocks, 100)
+        paginateBlocks(blocks, 100)
           .flat()
           .map(({block}) => block),
       ).toEqual(blocks);
@@ -67,7 +67,7 @@ test('every block is placed once, in order', () => {
 test('no page overflows', () => {
   fc.assert(
     fc.property(arbitraryBlocks, blocks => {
-      for (const page of paginate(blocks, 100)) {
+      for (const page of paginateBlocks(blocks, 100)) {
         expect(
           page.reduce((sum, {block, scale}) => sum + block.height * scale, 0),
         ).toBeLessThan(100.001);
