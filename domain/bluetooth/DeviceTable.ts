@@ -54,8 +54,7 @@ export class DeviceTable {
 
   addAdvertisement(advertisement: Advertisement, timeMs: number) {
     const {deviceId, rssi} = advertisement;
-    const entry = this.entries.get(deviceId) ?? createEntry(deviceId);
-    this.entries.set(deviceId, entry);
+    const entry = this.entries.get(deviceId) ?? this.addEntry(deviceId);
     entry.profile.addAdvertisement(advertisement);
     entry.beaconTxPower =
       readBeaconTxPower(advertisement) ?? entry.beaconTxPower;
@@ -72,5 +71,11 @@ export class DeviceTable {
     return [...this.entries.values()]
       .filter(({hasRssi}) => hasRssi)
       .map(createDevice);
+  }
+
+  private addEntry(deviceId: string): DeviceEntry {
+    const entry = createEntry(deviceId);
+    this.entries.set(deviceId, entry);
+    return entry;
   }
 }

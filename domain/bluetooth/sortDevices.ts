@@ -5,7 +5,7 @@ export const sortOrders = ['flaggedFirst', 'nearestFirst'] as const;
 
 export type SortOrder = (typeof sortOrders)[number];
 
-const flagRanks = {camera_like: 0, unknown: 1, none: 2};
+const flagOrder: BleDevice['flag'][] = ['camera_like', 'unknown', null];
 
 /** The device's flag, unless the user has marked the device as their own. */
 export const getActiveFlag = (scan: Scan, device: BleDevice) =>
@@ -16,12 +16,12 @@ export const sortDevices = (
   devices: BleDevice[],
   sortOrder: SortOrder,
 ): BleDevice[] => {
-  const getRank = (device: BleDevice) =>
-    sortOrder === 'flaggedFirst'
-      ? flagRanks[getActiveFlag(scan, device) ?? 'none']
-      : 0;
-  return [...devices].sort(
-    (a, b) => getRank(a) - getRank(b) || a.distanceM - b.distanceM,
+  const nearestFirst = [...devices].sort((a, b) => a.distanceM - b.distanceM);
+  if (sortOrder === 'nearestFirst') {
+    return nearestFirst;
+  }
+  return flagOrder.flatMap(flag =>
+    nearestFirst.filter(device => getActiveFlag(scan, device) === flag),
   );
 };
 
@@ -30,7 +30,9 @@ export const preserveOrder = (
   devices: BleDevice[],
   previousDevices: BleDevice[],
 ): BleDevice[] => {
-  const indexes = new Map(previousDevices.map(({id}, index) => [id, index]));
-  const getIndex = ({id}: BleDevice) => indexes.get(id) ?? indexes.size;
-  return [...devices].sort((a, b) => getIndex(a) - getIndex(b));
+  // A Map keeps a key at the position of its first insertion.
+  const devicesById = new Map<string, BleDevice | null>();
+  previousDevices.forEach(({id}) => devicesById.set(id, null));
+  devices.forEach(device => devicesById.set(device.id, device));
+  return [...devicesById.values()].filter(device => device !== null);
 };

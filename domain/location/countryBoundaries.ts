@@ -21,7 +21,10 @@ const isWithinBounds = (
 const countCrossings = (ring: number[], x: number, y: number) => {
   let crossingCount = 0;
   for (let index = 0; index + 3 < ring.length; index += 2) {
-    const [x1 = 0, y1 = 0, x2 = 0, y2 = 0] = ring.slice(index, index + 4);
+    const x1 = ring[index] ?? 0;
+    const y1 = ring[index + 1] ?? 0;
+    const x2 = ring[index + 2] ?? 0;
+    const y2 = ring[index + 3] ?? 0;
     if (y1 > y !== y2 > y && x < x1 + ((y - y1) * (x2 - x1)) / (y2 - y1)) {
       crossingCount++;
     }
