@@ -59,7 +59,7 @@ export const flows: ScreenshotFlow[] = [
       await pressButton(page, 'Start');
       await waitForText(page, 'Saved to History');
       await takeScreenshot('wifi-crowded');
-      await page.mouse.wheel(0, 700);
+      await page.mouse.wheel(0, 4360);
       await takeScreenshot('wifi-crowded-list');
     },
   },

@@ -1,19 +1,15 @@
 import {DetailRow} from '../../components/lists/DetailRow';
 import {Group} from '../../components/lists/Group';
-import {messages as wifiMessages} from '../../components/results/wifi/messages';
+import {describeKind} from '../../components/results/wifi/describeDevice';
 import type {NetworkDevice} from '../../domain/wifi/networkDevice';
 import {messages} from './messages';
 
 export const DeviceDetails = ({device}: {device: NetworkDevice}) => {
-  const hasKnownKind =
-    device.kind !== 'unidentified' && device.kind !== 'other';
+  const kindName = describeKind(device);
   return (
     <Group title={messages.details}>
-      {hasKnownKind && (
-        <DetailRow
-          label={messages.kind}
-          value={wifiMessages.kinds[device.kind]}
-        />
+      {kindName !== null && (
+        <DetailRow label={messages.kind} value={kindName} />
       )}
       {device.friendlyName !== null && (
         <DetailRow label={messages.name} value={device.friendlyName} />

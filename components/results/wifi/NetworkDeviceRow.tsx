@@ -5,7 +5,11 @@ import {isolateDirection, joinWithDots} from '../../../helpers/format';
 import {PrintContext} from '../../../helpers/printContext';
 import {useServices} from '../../../helpers/services';
 import {ListRow} from '../../lists/ListRow';
-import {describeDevice, describeFlagReason} from './describeDevice';
+import {
+  describeDevice,
+  describeFlagReason,
+  describeKind,
+} from './describeDevice';
 import {messages} from './messages';
 
 export const NetworkDeviceRow = ({
@@ -18,7 +22,9 @@ export const NetworkDeviceRow = ({
   const {navigator} = useServices();
   const isPrinted = useContext(PrintContext);
   const appearance = describeDevice(scan, device);
-  const otherNames = [device.vendor, device.hostname]
+  // A camera's badges already say what it is.
+  const kindName = device.kind === 'camera' ? null : describeKind(device);
+  const otherNames = [kindName, device.vendor, device.hostname]
     .map(name => name && isolateDirection(name))
     .filter(name => name !== appearance.title);
   const lines = [

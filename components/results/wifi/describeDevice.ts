@@ -51,16 +51,20 @@ export const getDeviceGroup = (
   return device.kind === 'unidentified' ? 'unidentified' : 'identified';
 };
 
+/** Null when the kind is not known. */
+export const describeKind = ({kind}: NetworkDevice): string | null =>
+  kind === 'unidentified' || kind === 'other' ? null : messages.kinds[kind];
+
 const getDeviceTitle = (device: NetworkDevice): string => {
   // A flagged device chooses its own name, which may be a disguise.
   if (device.cameraBrand || device.cameraFingerprint) {
     return device.vendor ?? device.model ?? messages.unknownVendor;
   }
-  const hasKnownKind = device.kind !== 'other';
   return (
     device.friendlyName ??
     device.vendor ??
-    (hasKnownKind ? null : device.hostname) ??
+    describeKind(device) ??
+    (device.kind === 'other' ? device.hostname : null) ??
     messages.kinds[device.kind]
   );
 };

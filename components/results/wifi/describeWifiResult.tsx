@@ -18,6 +18,8 @@ import {NetworkDeviceRow} from './NetworkDeviceRow';
 
 const RADAR_SIZE = 92;
 
+const isCamera = (device: NetworkDevice) => device.kind === 'camera';
+
 const describeFinding = (scan: Scan, device: NetworkDevice): string => {
   const reasons = device.evidence.map(
     reason => `${describeFlagReason(device, reason).title}.`,
@@ -29,8 +31,13 @@ export const describeWifiResult = (
   scan: Scan,
   {devices}: ScanResult<'wifi'>,
 ): ResultDescription => {
+  // A camera comes before a computer that merely has a stream port.
+  const sortedDevices = [
+    ...devices.filter(isCamera),
+    ...devices.filter(device => !isCamera(device)),
+  ];
   const getGroupDevices = (group: DeviceGroup) =>
-    devices.filter(device => getDeviceGroup(scan, device) === group);
+    sortedDevices.filter(device => getDeviceGroup(scan, device) === group);
   const createDeviceBlocks = (group: DeviceGroup) =>
     createGroupBlocks(
       messages.groups[group],
