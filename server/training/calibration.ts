@@ -23,10 +23,10 @@ const FALSE_BOXES_PER_PHOTO: Record<TrainedLabel, number> = {
   clock: 0.02,
 };
 
-/** Applies when the validation rooms hold nothing that resembles a label. */
+/** The heads' own decision boundary, for a label that nothing in the validation rooms resembles. */
 const MIN_CUTOFF = 0.5;
 
-/** Per label, the score of the first false box past its budget. */
+/** Per label, the score of the last false box within its budget. */
 export const chooseCutoffs = (results: ValidationResult[]): Cutoffs => {
   const falseBoxes = results
     .flatMap(({detections, boxes}) =>
@@ -36,9 +36,14 @@ export const chooseCutoffs = (results: ValidationResult[]): Cutoffs => {
     .sort((a, b) => b.confidence - a.confidence);
   return Object.fromEntries(
     TRAINED_LABELS.map(label => {
-      const budget = Math.floor(FALSE_BOXES_PER_PHOTO[label] * results.length);
-      const firstExcess = falseBoxes.filter(box => box.label === label)[budget];
-      return [label, Math.max(MIN_CUTOFF, firstExcess?.confidence ?? 0)];
+      const budget = Math.max(
+        1,
+        Math.floor(FALSE_BOXES_PER_PHOTO[label] * results.length),
+      );
+      const lastAllowed = falseBoxes.filter(box => box.label === label)[
+        budget - 1
+      ];
+      return [label, Math.max(MIN_CUTOFF, lastAllowed?.confidence ?? 0)];
     }),
   ) as Cutoffs;
 };

@@ -15,35 +15,17 @@ import {
 } from '../src/model/weightsFile';
 import {readCacheFile} from './cache';
 import {chooseCutoffs, type ValidationResult} from './calibration';
-import type {FitOptions} from './fitHead';
 import {readPhotoDirectory, resolveArgumentPath} from './photoDirectory';
+import {
+  FIT_OPTIONS,
+  INITIAL_SHARD_COUNT,
+  isHeldOut,
+  SCENE_SETS,
+  SPRITE_SHARD_COUNT,
+  type SceneSetName,
+} from './recipe';
 import {printResults} from './scoring';
 import type {Task} from './trainingWorker';
-
-const SPRITE_SHARD_COUNT = 24;
-const INITIAL_SHARD_COUNT = 30;
-const MIXED_SHARD_COUNT = 28;
-const AUGMENTED_SHARD_COUNT = 24;
-
-/** Every fourth photo, and every fourth mined shard, is held out for validation. */
-const isHeldOut = (index: number) => index % 4 === 3;
-
-const FIT_OPTIONS: Record<HeadName, FitOptions> = {
-  proposal: {
-    hiddenSizes: [192, 96],
-    epochCount: 5,
-    learningRate: 0.0015,
-    weightDecay: 0.05,
-    dropoutRate: 0.2,
-  },
-  crop: {
-    hiddenSizes: [128, 64],
-    epochCount: 10,
-    learningRate: 0.0007,
-    weightDecay: 0.3,
-    dropoutRate: 0.4,
-  },
-};
 
 const {positionals, values} = parseArgs({
   allowPositionals: true,
@@ -142,14 +124,18 @@ const [miningHeadPath] = await runStage('Fitting the mining head', [
 
 const minedShardPaths = await runStage(
   'Mining hard samples',
-  createTasks(MIXED_SHARD_COUNT + AUGMENTED_SHARD_COUNT, index => ({
-    kind: 'samples',
-    sceneSet: index < MIXED_SHARD_COUNT ? 'mixed' : 'augmented',
-    photos: isHeldOut(index) ? validationPhotos : trainingPhotos,
-    spritesPath: getSpritesPath(INITIAL_SHARD_COUNT + index),
-    miningHeadPath,
-    outputPath: getCachePath(`mined-${index}`),
-  })),
+  (Object.keys(SCENE_SETS) as SceneSetName[])
+    .flatMap(name =>
+      Array<SceneSetName>(SCENE_SETS[name].shardCount).fill(name),
+    )
+    .map((sceneSet, index) => ({
+      kind: 'samples',
+      sceneSet,
+      photos: isHeldOut(index) ? validationPhotos : trainingPhotos,
+      spritesPath: getSpritesPath(INITIAL_SHARD_COUNT + index),
+      miningHeadPath,
+      outputPath: getCachePath(`mined-${index}`),
+    })),
 );
 
 // The cut-offs come from heads that never saw the held-out photos; the shipped

@@ -2,7 +2,6 @@ import * as tf from '@tensorflow/tfjs-core';
 import path from 'node:path';
 import sharp from 'sharp';
 import {detectObjects, loadNetworks} from '../src/model/detector';
-import {TRAINED_LABELS} from '../src/labels';
 import {createInput, extractFeatures, loadNanoDet} from '../src/model/nanoDet';
 import {predictCells, selectCandidates} from '../src/model/proposalStage';
 import {resampleRegion} from '../src/model/rgbImage';
@@ -12,21 +11,22 @@ import type {ValidationResult} from './calibration';
 import {fitHead, type FitOptions} from './fitHead';
 import type {Photo} from './photoDirectory';
 import {createRandom, type Random} from './random';
+import {
+  SCENE_SETS,
+  SCENES_PER_SHARD,
+  SPRITE_LABELS,
+  SPRITES_PER_SHARD,
+  type SceneSetName,
+} from './recipe';
 import {sampleCells, sampleCrops, TILE_SIZE, type Sample} from './samples';
 import {cropPhoto, mirrorScene, readPhoto} from './scenes/backgrounds';
-import {createAugmentedScene} from './scenes/createAugmentedScene';
-import {createScene} from './scenes/createScene';
-import {
-  createSprite,
-  type LabelledSprite,
-  type SpriteLabel,
-} from './scenes/createSprite';
+import {createSprite, type LabelledSprite} from './scenes/createSprite';
 
 type SpriteTask = {kind: 'sprites'; photos: Photo[]};
 type SampleTask = {
   kind: 'samples';
   photos: Photo[];
-  sceneSet: keyof typeof SCENE_SETS;
+  sceneSet: SceneSetName;
   spritesPath: string;
   /** A proposal head that selects hard negatives and the crops. */
   miningHeadPath?: string;
@@ -49,21 +49,7 @@ export type Task = (SpriteTask | SampleTask | FitTask | ValidationTask) & {
 
 type SampleShard = Record<HeadName, Sample[]>;
 
-const SCENES_PER_SHARD = 100;
-const SPRITES_PER_SHARD = 100;
 const FULL_REGION = {x: 0, y: 0, w: 1, h: 1};
-
-/** A label's share of the sprites is the number of its entries. */
-const SPRITE_LABELS: SpriteLabel[] = [
-  ...TRAINED_LABELS,
-  ...(['picture frame', 'charger', 'distractor', 'distractor'] as const),
-];
-
-/** The mining head scores the rooms that it was fitted on low, so their candidates need a low threshold. */
-const SCENE_SETS = {
-  mixed: {create: createScene, maxCount: 7, minConfidence: 0.1},
-  augmented: {create: createAugmentedScene, maxCount: 14, minConfidence: 0.01},
-};
 
 sharp.concurrency(1);
 const nanoDet = await loadNanoDet();
@@ -81,7 +67,7 @@ const renderSprites = async ({photos}: SpriteTask, random: Random) => {
 const collectSamples = async (task: SampleTask, random: Random) => {
   const sprites = await readCacheFile<LabelledSprite[]>(task.spritesPath);
   const head = task.miningHeadPath && (await readHead(task.miningHeadPath));
-  const {create, ...candidateLimits} = SCENE_SETS[task.sceneSet];
+  const {create, candidateLimits} = SCENE_SETS[task.sceneSet];
   const shard: SampleShard = {proposal: [], crop: []};
   for (let count = 0; count < SCENES_PER_SHARD; count++) {
     const scene = await create(task.photos, sprites, random);
