@@ -25,7 +25,7 @@ export type RawDetections = {
 };
 
 /** The first pass finds small objects, and the second those that fill the frame. */
-const PASS_LONG_SIDES_PX = [576, 256];
+const PASS_LONG_SIDES_PX = [512, 256];
 
 /** Each candidate costs a NanoDet pass on its crop, so this bounds the latency. */
 const CANDIDATE_LIMITS = {maxCount: 12, minConfidence: 0.1};

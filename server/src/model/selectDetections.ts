@@ -9,7 +9,7 @@ const calibrate = (detection: Detection, cutoff: number): Detection => ({
   ...detection,
   confidence:
     MIN_CONFIDENCE +
-    ((1 - MIN_CONFIDENCE) * (detection.confidence - cutoff)) / (1 - cutoff),
+    (1 - MIN_CONFIDENCE) * ((detection.confidence - cutoff) / (1 - cutoff)),
 });
 
 export const selectDetections = (
