@@ -89,33 +89,31 @@ export const detectObjects = async (
   networks: Networks,
   image: RgbImage,
 ): Promise<RawDetections> => {
-  const passes = [];
-  for (const longSidePx of PASS_LONG_SIDES_PX) {
-    passes.push(await runPass(networks, image, longSidePx));
-  }
+  // Concurrent, so that sharp resamples the next input while this thread runs NanoDet.
+  const passes = await Promise.all(
+    PASS_LONG_SIDES_PX.map(longSidePx => runPass(networks, image, longSidePx)),
+  );
   const candidates = selectCandidates(
     passes.flatMap(pass => pass.predictions),
     CANDIDATE_LIMITS,
   );
   const {nanoDet, cropHead} = networks;
-  const detections: RawDetections = {
-    trained: [],
-    coco: passes.flatMap(pass => pass.cocoDetections),
-  };
-  for (const candidate of candidates) {
-    const refined = await classifyCandidate(
-      nanoDet,
-      cropHead,
-      image,
+  const crops = await Promise.all(
+    candidates.map(async candidate => ({
       candidate,
-    );
-    detections.trained.push(combineStages(candidate, refined));
-    // The passes above omit the head that finds small clocks; the crop runs it.
-    detections.coco.push({
-      ...clipBox(refined),
-      label: 'clock',
-      confidence: refined.cocoClockScore,
-    });
-  }
-  return detections;
+      refined: await classifyCandidate(nanoDet, cropHead, image, candidate),
+    })),
+  );
+  // The passes omit the NanoDet head that finds small clocks; the crops run it.
+  const smallClocks = crops.map(({refined}) => ({
+    ...clipBox(refined),
+    label: 'clock',
+    confidence: refined.cocoClockScore,
+  }));
+  return {
+    trained: crops.map(({candidate, refined}) =>
+      combineStages(candidate, refined),
+    ),
+    coco: [...passes.flatMap(pass => pass.cocoDetections), ...smallClocks],
+  };
 };
