@@ -17,8 +17,8 @@ export const ScrollBody = ({
   const hasFixedFooter = !useHasLargeText() && Boolean(footer);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
-  const isContentCovered =
-    contentHeight - CONTENT_BOTTOM_PADDING > viewportHeight;
+  // A smaller overflow hides only padding.
+  const isContentCovered = contentHeight - viewportHeight > spacing.screen;
   return (
     <>
       <ScrollView
@@ -48,13 +48,11 @@ export const ScrollBody = ({
   );
 };
 
-const CONTENT_BOTTOM_PADDING = 4;
-
 const useStyles = createStylesHook(theme => ({
   content: {
     flexGrow: 1,
     padding: spacing.screen,
-    paddingBottom: CONTENT_BOTTOM_PADDING,
+    paddingBottom: 4,
     gap: spacing.betweenCards,
   },
   footer: {
