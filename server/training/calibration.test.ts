@@ -19,5 +19,5 @@ test('the socket cut-off admits 9 false boxes in 100 photos', () => {
 });
 
 test('a label without false boxes gets the minimum cut-off', () => {
-  assert.equal(chooseCutoffs(createResults([BOX])).socket, 0.5);
+  assert.equal(chooseCutoffs(createResults([BOX])).socket, 0.35);
 });

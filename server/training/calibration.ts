@@ -23,8 +23,8 @@ const FALSE_BOXES_PER_PHOTO: Record<TrainedLabel, number> = {
   clock: 0.02,
 };
 
-/** The heads' own decision boundary, for a label that nothing in the validation rooms resembles. */
-const MIN_CUTOFF = 0.5;
+/** Applies when the validation rooms hold nothing that resembles a label. */
+const MIN_CUTOFF = 0.35;
 
 /** Per label, the score of the last false box within its budget. */
 export const chooseCutoffs = (results: ValidationResult[]): Cutoffs => {
