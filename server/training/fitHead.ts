@@ -36,7 +36,13 @@ const stackFeatures = (samples: Sample[]): tf.Tensor2D => {
 };
 
 const drawUniform = (shape: number[], limit: number, random: Random) =>
-  tf.randomUniform(shape, -limit, limit, 'float32', random.integer(1, 2 ** 30));
+  tf.randomUniform(
+    shape,
+    -limit,
+    limit,
+    'float32',
+    random.sampleInteger(1, 2 ** 30),
+  );
 
 const createHead = (layerSizes: number[], random: Random) =>
   layerSizes.slice(1).map((outputSize, layerIndex) => {
@@ -67,7 +73,9 @@ export const fitHead = (
   reportEpoch: (epochNumber: number, meanLoss: number) => void,
 ): Head => {
   const {mean, variance} = tf.moments(
-    stackFeatures(random.shuffle(samples).slice(0, STATISTICS_SAMPLE_COUNT)),
+    stackFeatures(
+      random.shuffleItems(samples).slice(0, STATISTICS_SAMPLE_COUNT),
+    ),
     0,
   );
   const scale = tf.rsqrt(tf.add(variance, VARIANCE_FLOOR));
@@ -77,7 +85,7 @@ export const fitHead = (
         tf.tile(tf.expandDims(scale, 0), [BATCH_SIZE, 1]),
         options.dropoutRate,
         undefined,
-        random.integer(1, 2 ** 30),
+        random.sampleInteger(1, 2 ** 30),
       ),
     ),
   );
@@ -91,7 +99,7 @@ export const fitHead = (
   const runStep = (batch: Sample[], learningRate: number): number => {
     const features = tf.mul(
       tf.sub(stackFeatures(batch), mean),
-      random.pick(scaledMasks),
+      random.pickItem(scaledMasks),
     );
     const target = tf.tensor2d(batch.map(sample => sample.target));
     const {value, grads} = tf.variableGrads(
@@ -118,7 +126,7 @@ export const fitHead = (
 
   const batchCount = Math.floor(samples.length / BATCH_SIZE);
   for (let epoch = 0; epoch < options.epochCount; epoch++) {
-    const shuffledSamples = random.shuffle(samples);
+    const shuffledSamples = random.shuffleItems(samples);
     let lossSum = 0;
     for (let batchIndex = 0; batchIndex < batchCount; batchIndex++) {
       const step = epoch * batchCount + batchIndex;

@@ -3,30 +3,32 @@ import seedrandom from 'seedrandom';
 export type Random = ReturnType<typeof createRandom>;
 
 export const createRandom = (seed: string) => {
-  const next = seedrandom.alea(seed);
-  const uniform = (min: number, max: number) => min + next() * (max - min);
-  const integer = (min: number, max: number) =>
-    Math.floor(uniform(min, max + 1));
-  const pick = <Item>(items: readonly Item[]): Item => {
-    const item = items[integer(0, items.length - 1)];
+  const sampleFraction = seedrandom.alea(seed);
+  const sampleUniform = (min: number, max: number) =>
+    min + sampleFraction() * (max - min);
+  const sampleInteger = (min: number, max: number) =>
+    Math.floor(sampleUniform(min, max + 1));
+  const pickItem = <Item>(items: readonly Item[]): Item => {
+    const item = items[sampleInteger(0, items.length - 1)];
     if (item === undefined) {
-      throw new RangeError('pick requires a non-empty array.');
+      throw new RangeError('pickItem requires a non-empty array.');
     }
     return item;
   };
   return {
-    uniform,
+    sampleUniform,
     /** Both bounds are inclusive. */
-    integer,
-    pick,
-    logUniform: (min: number, max: number) =>
-      Math.exp(uniform(Math.log(min), Math.log(max))),
+    sampleInteger,
+    pickItem,
+    sampleLogUniform: (min: number, max: number) =>
+      Math.exp(sampleUniform(Math.log(min), Math.log(max))),
     /** Triangular in ±`limit`. */
-    jitter: (limit: number) => (next() - next()) * limit,
-    chance: (probability: number) => next() < probability,
-    shuffle: <Item>(items: readonly Item[]): Item[] =>
+    sampleJitter: (limit: number) =>
+      (sampleFraction() - sampleFraction()) * limit,
+    sampleBoolean: (probability: number) => sampleFraction() < probability,
+    shuffleItems: <Item>(items: readonly Item[]): Item[] =>
       items
-        .map(item => ({item, key: next()}))
+        .map(item => ({item, key: sampleFraction()}))
         .sort((a, b) => a.key - b.key)
         .map(({item}) => item),
   };

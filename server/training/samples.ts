@@ -66,7 +66,7 @@ export const sampleCells = (
   predictions: Prediction[],
   random: Random,
 ): Sample[] => {
-  const cells = random.shuffle(CELLS);
+  const cells = random.shuffleItems(CELLS);
   const positives = boxes.filter(hasTrainedLabel).flatMap(box =>
     cells
       .filter(({anchor}) => isNearCenter(anchor, box, 0.4, 0.6))
@@ -120,11 +120,11 @@ const getCropTarget = (candidate: Box, region: Box, boxes: LabelledBox[]) => {
 };
 
 const perturbBox = (box: Box, random: Random): Box => {
-  const w = box.w * Math.exp(random.jitter(0.35));
-  const h = box.h * Math.exp(random.jitter(0.35));
+  const w = box.w * Math.exp(random.sampleJitter(0.35));
+  const h = box.h * Math.exp(random.sampleJitter(0.35));
   return {
-    x: box.x + (box.w - w) / 2 + box.w * random.jitter(0.18),
-    y: box.y + (box.h - h) / 2 + box.h * random.jitter(0.18),
+    x: box.x + (box.w - w) / 2 + box.w * random.sampleJitter(0.18),
+    y: box.y + (box.h - h) / 2 + box.h * random.sampleJitter(0.18),
     w,
     h,
   };

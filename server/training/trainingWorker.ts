@@ -57,9 +57,9 @@ const nanoDet = await loadNanoDet();
 const renderSprites = async ({photos}: SpriteTask, random: Random) => {
   const sprites: LabelledSprite[] = [];
   while (sprites.length < SPRITES_PER_SHARD) {
-    const zoom = random.logUniform(0.8, 3);
-    const {image} = await cropPhoto(random.pick(photos), zoom, random);
-    sprites.push(createSprite(random.pick(SPRITE_LABELS), image, random));
+    const zoom = random.sampleLogUniform(0.8, 3);
+    const {image} = await cropPhoto(random.pickItem(photos), zoom, random);
+    sprites.push(createSprite(random.pickItem(SPRITE_LABELS), image, random));
   }
   return sprites;
 };
@@ -108,7 +108,7 @@ const trainHead = async (task: FitTask, name: string, random: Random) => {
 };
 
 /** Each photo also runs mirrored, which steadies the counts of a small set. */
-const validate = async ({photos, headsDirectory}: ValidationTask) => {
+const validateHeads = async ({photos, headsDirectory}: ValidationTask) => {
   const networks = await loadNetworks(headsDirectory);
   const results: ValidationResult[] = [];
   for (const photo of photos) {
@@ -133,6 +133,6 @@ export const runTask = async (task: Task): Promise<void> => {
     case 'fit':
       return writeHead(outputPath, await trainHead(task, name, random));
     case 'validation':
-      return writeCacheFile(outputPath, await validate(task));
+      return writeCacheFile(outputPath, await validateHeads(task));
   }
 };

@@ -69,7 +69,7 @@ export const createInput = ({pixels, width, height}: RgbImage): tf.Tensor4D => {
 };
 
 /** A 3 × 3 layer has a leaky ReLU; a 1 × 1 layer is linear. */
-const convolve = (
+const applyConvolution = (
   nanoDet: NanoDet,
   layerIndex: number,
   x: tf.Tensor4D,
@@ -101,13 +101,16 @@ const runStage = (
 ) =>
   tf.tidy(() => {
     let layerIndex = firstLayerIndex;
-    const shortcut = convolve(nanoDet, layerIndex++, input, stride);
+    const shortcut = applyConvolution(nanoDet, layerIndex++, input, stride);
     let x = shortcut;
     for (let count = 0; count < residualCount; count++) {
-      const reduced = convolve(nanoDet, layerIndex++, x);
-      x = tf.concat([convolve(nanoDet, layerIndex++, reduced), reduced], 3);
+      const reduced = applyConvolution(nanoDet, layerIndex++, x);
+      x = tf.concat(
+        [applyConvolution(nanoDet, layerIndex++, reduced), reduced],
+        3,
+      );
     }
-    return tf.concat([convolve(nanoDet, layerIndex, x), shortcut], 3);
+    return tf.concat([applyConvolution(nanoDet, layerIndex, x), shortcut], 3);
   });
 
 const addResized = (target: tf.Tensor4D, source: tf.Tensor4D): tf.Tensor4D =>
@@ -127,16 +130,22 @@ export const extractFeatures = (
 ): FeatureMaps =>
   tf.tidy(() => {
     const stem = tf.tidy(() =>
-      tf.maxPool(convolve(nanoDet, 0, input, 2), 3, 2, 1, 'floor'),
+      tf.maxPool(applyConvolution(nanoDet, 0, input, 2), 3, 2, 1, 'floor'),
     );
     const backbone4 = runStage(nanoDet, stem, 1, 1, 1);
     const backbone8 = runStage(nanoDet, backbone4, 5, 2, 2);
     const backbone16 = runStage(nanoDet, backbone8, 11, 2, 2);
     const backbone32 = runStage(nanoDet, backbone16, 17, 3, 2);
 
-    const topDown32 = convolve(nanoDet, 27, backbone32);
-    const topDown16 = addResized(convolve(nanoDet, 26, backbone16), topDown32);
-    const neck8 = addResized(convolve(nanoDet, 25, backbone8), topDown16);
+    const topDown32 = applyConvolution(nanoDet, 27, backbone32);
+    const topDown16 = addResized(
+      applyConvolution(nanoDet, 26, backbone16),
+      topDown32,
+    );
+    const neck8 = addResized(
+      applyConvolution(nanoDet, 25, backbone8),
+      topDown16,
+    );
     const neck16 = addResized(topDown16, neck8);
     const neck32 = addResized(topDown32, neck16);
 
@@ -145,13 +154,13 @@ export const extractFeatures = (
       backbone16,
       backbone32,
       neck8,
-      head16: convolve(nanoDet, 30, neck16),
-      head32: convolve(nanoDet, 32, neck32),
+      head16: applyConvolution(nanoDet, 30, neck16),
+      head32: applyConvolution(nanoDet, 32, neck32),
     };
   });
 
 export const runHead8 = (nanoDet: NanoDet, neck8: tf.Tensor4D): tf.Tensor4D =>
-  convolve(nanoDet, 28, neck8);
+  applyConvolution(nanoDet, 28, neck8);
 
 export const COCO_CLASS_COUNT = 80;
 const COCO_LAYER_INDEXES = {head8: 29, head16: 31, head32: 33};
@@ -161,4 +170,5 @@ export const predictCoco = (
   nanoDet: NanoDet,
   headName: keyof typeof COCO_LAYER_INDEXES,
   headMap: tf.Tensor4D,
-): tf.Tensor4D => convolve(nanoDet, COCO_LAYER_INDEXES[headName], headMap);
+): tf.Tensor4D =>
+  applyConvolution(nanoDet, COCO_LAYER_INDEXES[headName], headMap);

@@ -5,7 +5,10 @@ import type {RawDetections} from './detector';
 import type {Cutoffs} from './weightsFile';
 
 /** Maps scores in `cutoff`–1 linearly to `MIN_CONFIDENCE`–1. */
-const calibrate = (detection: Detection, cutoff: number): Detection => ({
+const calibrateConfidence = (
+  detection: Detection,
+  cutoff: number,
+): Detection => ({
   ...detection,
   confidence:
     MIN_CONFIDENCE +
@@ -18,7 +21,7 @@ export const selectDetections = (
 ): Detection[] =>
   keepOneBoxPerObject(
     [
-      ...trained.map(box => calibrate(box, cutoffs[box.label])),
-      ...coco.map(box => calibrate(box, COCO_SCORE_CUTOFF)),
+      ...trained.map(box => calibrateConfidence(box, cutoffs[box.label])),
+      ...coco.map(box => calibrateConfidence(box, COCO_SCORE_CUTOFF)),
     ].filter(box => box.confidence >= MIN_CONFIDENCE && getArea(box) > 0),
   );

@@ -54,13 +54,17 @@ export const cropPhoto = async (
   const sidePx =
     (Math.max(image.width, image.height) * SCENE_SIZE_PX) /
     (REFERENCE_PHOTO_SIDE_PX * zoom);
-  const stretch = Math.exp(random.jitter(0.2));
+  const stretch = Math.exp(random.sampleJitter(0.2));
   const w = (sidePx * stretch) / image.width;
   const h = sidePx / stretch / image.height;
   const pickStart = (length: number, focusCenter?: number) =>
     focusCenter === undefined || length > 1
-      ? random.uniform(0, 1 - length)
-      : clamp(focusCenter - length * random.uniform(0.2, 0.8), 0, 1 - length);
+      ? random.sampleUniform(0, 1 - length)
+      : clamp(
+          focusCenter - length * random.sampleUniform(0.2, 0.8),
+          0,
+          1 - length,
+        );
   const region = {
     x: pickStart(w, focus && focus.x + focus.w / 2),
     y: pickStart(h, focus && focus.y + focus.h / 2),
@@ -77,12 +81,12 @@ export const cropPhoto = async (
 
 /** Paint, plaster, wood or tiles under uneven light. */
 export const createSurface = (random: Random): Scene => {
-  const period = random.uniform(40, 220);
-  const slope = random.jitter(0.5);
-  const grainPx = random.uniform(1, 4);
-  const roughness = random.uniform(0, 0.16);
-  const edgeY = random.uniform(0, SCENE_SIZE_PX);
-  const edgeShade = random.uniform(0.55, 0.95);
+  const period = random.sampleUniform(40, 220);
+  const slope = random.sampleJitter(0.5);
+  const grainPx = random.sampleUniform(1, 4);
+  const roughness = random.sampleUniform(0, 0.16);
+  const edgeY = random.sampleUniform(0, SCENE_SIZE_PX);
+  const edgeShade = random.sampleUniform(0.55, 0.95);
   const textures: ((x: number, y: number) => number)[] = [
     () => 1,
     (x, y) => 1 - roughness * getCellNoise(x / grainPx, y / grainPx),
@@ -94,12 +98,15 @@ export const createSurface = (random: Random): Scene => {
         ? 1
         : edgeShade,
   ];
-  const getTexture = random.pick(textures);
-  const color = random.pick([pickWhite, pickWhite, pickWood, pickAnyColor])(
+  const getTexture = random.pickItem(textures);
+  const color = random.pickItem([pickWhite, pickWhite, pickWood, pickAnyColor])(
     random,
   );
-  const brightness = 255 * random.uniform(0.6, 1.1);
-  const [gradientX, gradientY] = [random.jitter(0.5), random.jitter(0.5)];
+  const brightness = 255 * random.sampleUniform(0.6, 1.1);
+  const [gradientX, gradientY] = [
+    random.sampleJitter(0.5),
+    random.sampleJitter(0.5),
+  ];
 
   const pixels = new Uint8ClampedArray(SCENE_SIZE_PX ** 2 * 3);
   for (let index = 0; index < SCENE_SIZE_PX ** 2; index++) {

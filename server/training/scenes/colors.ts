@@ -14,35 +14,44 @@ export const scaleColor = ([r, g, b]: Color, factor: number): Color => [
 ];
 
 export const pickWhite = (random: Random): Color => {
-  const warmth = random.chance(0.25) ? random.uniform(0.05, 0.22) : 0.01;
-  return scaleColor([1, 1 - warmth / 3, 1 - warmth], random.uniform(0.85, 1));
+  const warmth = random.sampleBoolean(0.25)
+    ? random.sampleUniform(0.05, 0.22)
+    : 0.01;
+  return scaleColor(
+    [1, 1 - warmth / 3, 1 - warmth],
+    random.sampleUniform(0.85, 1),
+  );
 };
 
 export const pickDark = (random: Random): Color =>
-  scaleColor([1, 1, 1.05], random.uniform(0.05, 0.22));
+  scaleColor([1, 1, 1.05], random.sampleUniform(0.05, 0.22));
 
 export const pickWood = (random: Random): Color =>
   scaleColor(
-    [1, random.uniform(0.5, 0.78), random.uniform(0.25, 0.45)],
-    random.uniform(0.2, 0.85),
+    [1, random.sampleUniform(0.5, 0.78), random.sampleUniform(0.25, 0.45)],
+    random.sampleUniform(0.2, 0.85),
   );
 
 export const pickSaturated = (random: Random): Color => [
-  random.uniform(0.05, 0.95),
-  random.uniform(0.05, 0.85),
-  random.uniform(0.05, 0.9),
+  random.sampleUniform(0.05, 0.95),
+  random.sampleUniform(0.05, 0.85),
+  random.sampleUniform(0.05, 0.9),
 ];
 
 export const pickAnyColor = (random: Random): Color =>
-  random.pick([
+  random.pickItem([
     pickWhite(random),
     pickDark(random),
     pickWood(random),
     pickSaturated(random),
-    random.pick([STEEL, BRASS]),
+    random.pickItem([STEEL, BRASS]),
   ]);
 
 export const pickPlastic = (random: Random, whiteProbability: number): Color =>
-  random.chance(whiteProbability)
+  random.sampleBoolean(whiteProbability)
     ? pickWhite(random)
-    : random.pick([pickDark(random), pickDark(random), pickAnyColor(random)]);
+    : random.pickItem([
+        pickDark(random),
+        pickDark(random),
+        pickAnyColor(random),
+      ]);

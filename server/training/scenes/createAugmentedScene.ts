@@ -27,7 +27,7 @@ const cutOutRealObject = async (
   const {image} = await readPhoto(photo);
   const aspectRatio =
     ((box.w * image.width) / (box.h * image.height)) *
-    Math.exp(random.jitter(0.4));
+    Math.exp(random.sampleJitter(0.4));
   const w = CUTOUT_SIDE * Math.min(1, aspectRatio);
   const h = CUTOUT_SIDE * Math.min(1, 1 / aspectRatio);
   const region = {
@@ -61,13 +61,13 @@ const createCutoutScene: SceneFactory = async (photos, sprites, random) => {
   for (const sprite of [
     await cutOutRealObject(photos, random),
     await cutOutRealObject(photos, random),
-    random.pick(sprites),
-    random.pick(sprites),
+    random.pickItem(sprites),
+    random.pickItem(sprites),
   ]) {
     scene = await pasteSprite(
       scene,
       sprite,
-      random.logUniform(0.06, 0.22),
+      random.sampleLogUniform(0.06, 0.22),
       random,
     );
   }
@@ -135,10 +135,10 @@ export const createAugmentedScene: SceneFactory = async (
   random,
 ) => {
   const {image, boxes} = shearScene(
-    await random.pick(SCENE_FACTORIES)(photos, sprites, random),
-    random.jitter(0.3),
+    await random.pickItem(SCENE_FACTORIES)(photos, sprites, random),
+    random.sampleJitter(0.3),
   );
-  const hue = Math.round(random.jitter(random.pick([20, 180])));
+  const hue = Math.round(random.sampleJitter(random.pickItem([20, 180])));
   return finishScene(
     {image: await toRgbImage(toPipeline(image).modulate({hue})), boxes},
     random,

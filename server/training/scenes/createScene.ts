@@ -19,7 +19,7 @@ export type SceneFactory = (
 ) => Promise<Scene>;
 
 export const pickRealObject = (photos: Photo[], random: Random) =>
-  random.pick(
+  random.pickItem(
     photos.flatMap(photo =>
       photo.boxes.filter(hasTrainedLabel).map(box => ({photo, box})),
     ),
@@ -27,11 +27,11 @@ export const pickRealObject = (photos: Photo[], random: Random) =>
 
 export const createRealObjectScene: SceneFactory = (photos, _, random) => {
   const {photo, box} = pickRealObject(photos, random);
-  return cropPhoto(photo, random.logUniform(0.75, 2.6), random, box);
+  return cropPhoto(photo, random.sampleLogUniform(0.75, 2.6), random, box);
 };
 
 export const createRealRoomScene: SceneFactory = (photos, _, random) =>
-  cropPhoto(random.pick(photos), random.logUniform(0.5, 2.5), random);
+  cropPhoto(random.pickItem(photos), random.sampleLogUniform(0.5, 2.5), random);
 
 const createFurnishedRoomScene: SceneFactory = async (
   photos,
@@ -39,23 +39,37 @@ const createFurnishedRoomScene: SceneFactory = async (
   random,
 ) => {
   let scene = await createRealRoomScene(photos, sprites, random);
-  for (let count = random.integer(2, 5); count > 0; count--) {
-    const objectSide = random.logUniform(0.055, 0.35);
-    scene = await pasteSprite(scene, random.pick(sprites), objectSide, random);
+  for (let count = random.sampleInteger(2, 5); count > 0; count--) {
+    const objectSide = random.sampleLogUniform(0.055, 0.35);
+    scene = await pasteSprite(
+      scene,
+      random.pickItem(sprites),
+      objectSide,
+      random,
+    );
   }
   return scene;
 };
 
 const createCloseUpScene: SceneFactory = async (photos, sprites, random) => {
-  let scene = random.chance(0.55)
+  let scene = random.sampleBoolean(0.55)
     ? createSurface(random)
-    : await cropPhoto(random.pick(photos), random.logUniform(1.5, 6), random);
+    : await cropPhoto(
+        random.pickItem(photos),
+        random.sampleLogUniform(1.5, 6),
+        random,
+      );
   for (const objectSide of [
-    random.uniform(0.3, 0.95),
-    random.logUniform(0.08, 0.45),
-    random.logUniform(0.08, 0.3),
+    random.sampleUniform(0.3, 0.95),
+    random.sampleLogUniform(0.08, 0.45),
+    random.sampleLogUniform(0.08, 0.3),
   ]) {
-    scene = await pasteSprite(scene, random.pick(sprites), objectSide, random);
+    scene = await pasteSprite(
+      scene,
+      random.pickItem(sprites),
+      objectSide,
+      random,
+    );
   }
   return scene;
 };
@@ -73,11 +87,11 @@ export const simulateCamera = async (
   image: RgbImage,
   random: Random,
 ): Promise<RgbImage> => {
-  const exposure = 255 * Math.exp(random.jitter(0.35));
-  const gamma = Math.exp(random.jitter(0.4));
-  const noiseLevel = random.logUniform(1, 10);
+  const exposure = 255 * Math.exp(random.sampleJitter(0.35));
+  const gamma = Math.exp(random.sampleJitter(0.4));
+  const noiseLevel = random.sampleLogUniform(1, 10);
   const toneCurves = [0, 1, 2].map(() => {
-    const gain = exposure * (1 + random.jitter(0.1));
+    const gain = exposure * (1 + random.sampleJitter(0.1));
     return Float32Array.from(
       {length: 256},
       (_, v) => gain * (v / 255) ** gamma,
@@ -85,15 +99,15 @@ export const simulateCamera = async (
   });
   const pixels = new Uint8ClampedArray(image.pixels).map(
     (value, index) =>
-      (toneCurves[index % 3]?.[value] ?? 0) + random.jitter(noiseLevel),
+      (toneCurves[index % 3]?.[value] ?? 0) + random.sampleJitter(noiseLevel),
   );
   const jpeg = await toPipeline({
     ...image,
     pixels: new Uint8Array(pixels.buffer),
   })
-    .modulate({saturation: random.uniform(0.6, 1.3)})
-    .blur(random.chance(0.4) && random.uniform(0.5, 1.2))
-    .jpeg({quality: random.integer(50, 92)})
+    .modulate({saturation: random.sampleUniform(0.6, 1.3)})
+    .blur(random.sampleBoolean(0.4) && random.sampleUniform(0.5, 1.2))
+    .jpeg({quality: random.sampleInteger(50, 92)})
     .toBuffer();
   return toRgbImage(sharp(jpeg));
 };
@@ -106,11 +120,11 @@ export const finishScene = async (
     image: await simulateCamera(image, random),
     boxes: keepVisibleBoxes(boxes),
   };
-  return random.chance(0.5) ? mirrorScene(scene) : scene;
+  return random.sampleBoolean(0.5) ? mirrorScene(scene) : scene;
 };
 
 export const createScene: SceneFactory = async (photos, sprites, random) =>
   finishScene(
-    await random.pick(SCENE_FACTORIES)(photos, sprites, random),
+    await random.pickItem(SCENE_FACTORIES)(photos, sprites, random),
     random,
   );

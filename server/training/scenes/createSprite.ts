@@ -30,7 +30,7 @@ export const createSprite = (
 ): LabelledSprite => ({
   label,
   ...renderSprite(
-    random.pick(OBJECT_FACTORIES[label])(random, picture),
+    random.pickItem(OBJECT_FACTORIES[label])(random, picture),
     random,
   ),
 });

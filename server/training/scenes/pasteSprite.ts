@@ -47,7 +47,7 @@ const findFreeRegion = (
 ) =>
   Array.from({length: side > 0.5 ? 2 : POSITION_ATTEMPT_COUNT}, () => {
     const pickStart = (start: number, length: number) =>
-      random.uniform(-0.02, 1.02 - length * side) - start * side;
+      random.sampleUniform(-0.02, 1.02 - length * side) - start * side;
     const x = pickStart(sprite.box.x, sprite.box.w);
     const y = pickStart(sprite.box.y, sprite.box.h);
     return {x, y, w: side, h: side};
@@ -68,9 +68,10 @@ const createCable = (box: Box, random: Random): OverlayOptions => {
   const x = box.x + box.w / 2;
   const y = box.y + box.h / 2;
   const curve = [0.5, 0.8, 1.4].map(
-    reach => `${x + random.jitter(reach)} ${y + reach * random.uniform(0, 1)}`,
+    reach =>
+      `${x + random.sampleJitter(reach)} ${y + reach * random.sampleUniform(0, 1)}`,
   );
-  const stroke = random.pick(['#151515', '#d8d8d4']);
+  const stroke = random.pickItem(['#151515', '#d8d8d4']);
   return {
     input: Buffer.from(
       `<svg width="${SCENE_SIZE_PX}" height="${SCENE_SIZE_PX}" viewBox="0 0 1 1">
@@ -85,9 +86,9 @@ const getChannelGains = (meanColor: Color, random: Random): number[] => {
   const peak = Math.max(...meanColor, 1);
   const exposure = Math.min(
     1.1,
-    (0.4 + (0.7 * peak) / 255) * random.uniform(0.9, 1.3),
+    (0.4 + (0.7 * peak) / 255) * random.sampleUniform(0.9, 1.3),
   );
-  const castStrength = random.uniform(0.1, 0.6);
+  const castStrength = random.sampleUniform(0.1, 0.6);
   return meanColor.map(
     mean => exposure * (1 - castStrength * (1 - mean / peak)),
   );
@@ -125,7 +126,7 @@ export const pasteSprite = async (
     .linear(getChannelGains(meanColor, random), [4, 4, 4])
     .raw()
     .toBuffer();
-  const hasCable = random.chance(CABLE_PROBABILITIES[sprite.label] ?? 0);
+  const hasCable = random.sampleBoolean(CABLE_PROBABILITIES[sprite.label] ?? 0);
   return {
     image: await toRgbImage(
       sharp(

@@ -4,11 +4,11 @@ import {getSignedDistance, type Solid, type Vector} from './solid';
 const HIT_DISTANCE = 0.003;
 const MAX_STEP_COUNT = 64;
 
-export const dot = (a: Vector, b: Vector): number =>
+export const getDotProduct = (a: Vector, b: Vector): number =>
   a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 
 /** Returns `origin + direction × distance`. */
-export const advance = (
+export const advancePoint = (
   origin: Vector,
   direction: Vector,
   distance: number,
@@ -18,8 +18,8 @@ export const advance = (
   origin[2] + direction[2] * distance,
 ];
 
-export const normalize = (vector: Vector): Vector =>
-  advance([0, 0, 0], vector, 1 / Math.sqrt(dot(vector, vector)));
+export const normalizeVector = (vector: Vector): Vector =>
+  advancePoint([0, 0, 0], vector, 1 / Math.sqrt(getDotProduct(vector, vector)));
 
 const getDistanceAlong = (
   solids: Solid[],
@@ -51,7 +51,7 @@ export const findHit = (
   for (let step = 0; step < MAX_STEP_COUNT && offset < maxDistance; step++) {
     const distance = getDistanceAlong(solids, origin, direction, offset);
     if (distance < HIT_DISTANCE) {
-      return advance(origin, direction, offset);
+      return advancePoint(origin, direction, offset);
     }
     offset += distance * 0.9;
   }
@@ -74,7 +74,7 @@ const AXES: Vector[] = [
 
 export const getNormal = (solids: Solid[], point: Vector): Vector => {
   const distance = getDistanceAlong(solids, point, point, 0);
-  return normalize(
+  return normalizeVector(
     AXES.map(
       axis => getDistanceAlong(solids, point, axis, 0.004) - distance + 1e-9,
     ) as Vector,

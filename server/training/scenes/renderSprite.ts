@@ -1,14 +1,14 @@
 import {clamp, type Box} from '../../src/box';
 import type {Random} from '../random';
 import {
-  advance,
-  dot,
+  advancePoint,
+  getDotProduct,
   findHit,
   findNearestSolid,
   getAmbientVisibility,
   getLightVisibility,
   getNormal,
-  normalize,
+  normalizeVector,
 } from './rayMarcher';
 import type {ObjectModel, Solid, Vector} from './solid';
 
@@ -26,8 +26,8 @@ const getCameraAxes = ({yawRad, pitchRad, rollRad}: ObjectModel) => {
   const level: Vector = [cosYaw, 0, -sinYaw];
   const vertical: Vector = [sinYaw * sinPitch, cosPitch, cosYaw * sinPitch];
   return {
-    right: normalize(advance(level, vertical, Math.tan(rollRad))),
-    down: normalize(advance(vertical, level, -Math.tan(rollRad))),
+    right: normalizeVector(advancePoint(level, vertical, Math.tan(rollRad))),
+    down: normalizeVector(advancePoint(vertical, level, -Math.tan(rollRad))),
     back: [sinYaw * cosPitch, -sinPitch, cosYaw * cosPitch] as Vector,
   };
 };
@@ -44,7 +44,7 @@ const getCorners = (solid: Solid): Vector[] =>
   );
 
 const getRange = (points: Vector[], axis: Vector) => {
-  const values = points.map(point => dot(point, axis));
+  const values = points.map(point => getDotProduct(point, axis));
   const [min, max] = [Math.min(...values), Math.max(...values)];
   return {min, center: (min + max) / 2, length: max - min};
 };
@@ -57,18 +57,18 @@ const createCamera = (
 ) => {
   const {right, down, back} = getCameraAxes(model);
   const target = [right, down, back].reduce<Vector>(
-    (point, axis) => advance(point, axis, getRange(corners, axis).center),
+    (point, axis) => advancePoint(point, axis, getRange(corners, axis).center),
     [0, 0, 0],
   );
   const span =
     SHADOW_MARGIN_RATIO *
     Math.max(getRange(corners, right).length, getRange(corners, down).length);
-  const distance = span * random.uniform(2, 6);
-  const origin = advance(target, back, distance);
+  const distance = span * random.sampleUniform(2, 6);
+  const origin = advancePoint(target, back, distance);
   const getRayDirection = (u: number, v: number) =>
-    normalize(
-      advance(
-        advance(advance([0, 0, 0], back, -distance), right, u * span),
+    normalizeVector(
+      advancePoint(
+        advancePoint(advancePoint([0, 0, 0], back, -distance), right, u * span),
         down,
         v * span,
       ),
@@ -77,19 +77,23 @@ const createCamera = (
 };
 
 const createLight = (random: Random, back: Vector, supportNormal: Vector) => {
-  const direction = normalize(
-    advance(
-      advance([random.jitter(1.5), random.jitter(1.2), 0], back, 0.7),
+  const direction = normalizeVector(
+    advancePoint(
+      advancePoint(
+        [random.sampleJitter(1.5), random.sampleJitter(1.2), 0],
+        back,
+        0.7,
+      ),
       supportNormal,
       0.6,
     ),
   );
   return {
     direction,
-    halfway: normalize(advance(direction, back, 1)),
-    strength: random.uniform(0.2, 0.65),
-    sharpness: random.uniform(0.8, 4),
-    gloss: random.uniform(0, 0.3),
+    halfway: normalizeVector(advancePoint(direction, back, 1)),
+    strength: random.sampleUniform(0.2, 0.65),
+    sharpness: random.sampleUniform(0.8, 4),
+    gloss: random.sampleUniform(0, 0.3),
   };
 };
 
@@ -112,12 +116,12 @@ export const renderSprite = (model: ObjectModel, random: Random): Sprite => {
   const shadeObject = (point: Vector): number[] => {
     const {paint, isEmissive, x, y, z} = findNearestSolid(solids, point);
     const normal = getNormal(solids, point);
-    const diffuse = 1.15 * Math.max(0, dot(normal, light.direction));
+    const diffuse = 1.15 * Math.max(0, getDotProduct(normal, light.direction));
     const illumination = isEmissive
       ? 1
-      : getIllumination(advance(point, normal, 0.02), normal, diffuse);
+      : getIllumination(advancePoint(point, normal, 0.02), normal, diffuse);
     const specular =
-      light.gloss * Math.max(0, dot(normal, light.halfway)) ** 24;
+      light.gloss * Math.max(0, getDotProduct(normal, light.halfway)) ** 24;
     return paint(point[0] - x, point[1] - y, point[2] - z).map(
       albedo => 255 * (albedo * illumination + specular),
     );
@@ -138,10 +142,10 @@ export const renderSprite = (model: ObjectModel, random: Random): Sprite => {
       continue;
     }
     const supportDistance =
-      (supportOffset - dot(camera.origin, supportNormal)) /
-      dot(direction, supportNormal);
+      (supportOffset - getDotProduct(camera.origin, supportNormal)) /
+      getDotProduct(direction, supportNormal);
     if (supportDistance > 0) {
-      const point = advance(camera.origin, direction, supportDistance);
+      const point = advancePoint(camera.origin, direction, supportDistance);
       const edgeFade = clamp(10 * Math.min(x, y, 1 - x, 1 - y), 0, 1);
       pixels[index * 4 + 3] =
         220 * edgeFade * (1 - getIllumination(point, supportNormal, 1));

@@ -72,9 +72,9 @@ export const createDisc = (
 export const mountOnWall = (random: Random, solids: Solid[]): ObjectModel => ({
   solids,
   support: 'wall',
-  yawRad: random.jitter(1.25),
-  pitchRad: random.jitter(0.45),
-  rollRad: random.jitter(0.1),
+  yawRad: random.sampleJitter(1.25),
+  pitchRad: random.sampleJitter(0.45),
+  rollRad: random.sampleJitter(0.1),
 });
 
 export const mountOnCeiling = (
@@ -83,17 +83,17 @@ export const mountOnCeiling = (
 ): ObjectModel => ({
   solids,
   support: 'wall',
-  yawRad: random.jitter(0.6),
-  pitchRad: random.uniform(-0.1, 1.25),
-  rollRad: random.jitter(0.4),
+  yawRad: random.sampleJitter(0.6),
+  pitchRad: random.sampleUniform(-0.1, 1.25),
+  rollRad: random.sampleJitter(0.4),
 });
 
 export const standOnTable = (random: Random, solids: Solid[]): ObjectModel => ({
   solids,
   support: 'table',
-  yawRad: random.jitter(0.9),
-  pitchRad: random.uniform(0, 0.55),
-  rollRad: random.jitter(0.08),
+  yawRad: random.sampleJitter(0.9),
+  pitchRad: random.sampleUniform(0, 0.55),
+  rollRad: random.sampleJitter(0.08),
 });
 
 // Math.hypot is several times slower, and this runs millions of times a sprite.

@@ -19,13 +19,21 @@ import {
 
 const paintBody = (random: Random, color: Color, size: Vector): Paint => {
   const [halfWidth, halfHeight, depth] = size;
-  const portYs = random.pick([[0], [0], [-0.22, 0.22], [halfHeight / 2], []]);
-  const portHalfHeight = random.pick([0.11, 0.11, 0.06]);
-  const tongueColor = random.pick<Color>([STEEL, [0.1, 0.25, 0.8], color]);
-  const faceColor = random.chance(0.25) ? pickPlastic(random, 0.3) : color;
+  const portYs = random.pickItem([
+    [0],
+    [0],
+    [-0.22, 0.22],
+    [halfHeight / 2],
+    [],
+  ]);
+  const portHalfHeight = random.pickItem([0.11, 0.11, 0.06]);
+  const tongueColor = random.pickItem<Color>([STEEL, [0.1, 0.25, 0.8], color]);
+  const faceColor = random.sampleBoolean(0.25)
+    ? pickPlastic(random, 0.3)
+    : color;
   const textColor: Color = color[0] > 0.5 ? scaleColor(color, 0.55) : STEEL;
-  const hasLabel = random.chance(0.55);
-  const lineHeight = random.uniform(0.1, 0.22);
+  const hasLabel = random.sampleBoolean(0.55);
+  const lineHeight = random.sampleUniform(0.1, 0.22);
   return (x, y, z) => {
     if (z > depth - 0.03) {
       const portY = portYs.find(centerY =>
@@ -50,9 +58,9 @@ const paintBody = (random: Random, color: Color, size: Vector): Paint => {
 
 /** North American blades, European pins or British pins, behind the body. */
 const createProngs = (random: Random, color: Color): Solid[] => {
-  const metal = random.pick([STEEL, STEEL, BRASS]);
+  const metal = random.pickItem([STEEL, STEEL, BRASS]);
   const sides = [-1, 1];
-  return random.pick([
+  return random.pickItem([
     sides.map(side =>
       createSlab([0.035, 0.13, 0.7], metal, {x: side * 0.26, z: -0.7}),
     ),
@@ -79,36 +87,36 @@ const createProngs = (random: Random, color: Color): Solid[] => {
 export const createCharger: ObjectFactory = random => {
   const color = pickPlastic(random, 0.5);
   const size: Vector = [
-    random.uniform(0.5, 0.8),
-    random.uniform(0.38, 1),
-    random.uniform(0.9, 1.8),
+    random.sampleUniform(0.5, 0.8),
+    random.sampleUniform(0.38, 1),
+    random.sampleUniform(0.9, 1.8),
   ];
   const solids = [
     createSlab(size, paintBody(random, color, size), {
-      cornerRadius: random.uniform(0.1, 0.36),
-      edgeRadius: random.uniform(0.03, 0.14),
-      taper: random.pick([0, 0, 0.06]),
+      cornerRadius: random.sampleUniform(0.1, 0.36),
+      edgeRadius: random.sampleUniform(0.03, 0.14),
+      taper: random.pickItem([0, 0, 0.06]),
     }),
   ];
-  if (random.chance(0.35)) {
+  if (random.sampleBoolean(0.35)) {
     solids.push(
       createSlab([0.28, 0.14, 0.55], color, {z: size[2], cornerRadius: 0.1}),
     );
   }
-  if (random.chance(0.35)) {
+  if (random.sampleBoolean(0.35)) {
     return {
       solids,
       support: 'wall',
-      yawRad: random.jitter(1.4),
-      pitchRad: random.jitter(0.8),
-      rollRad: random.jitter(0.15),
+      yawRad: random.sampleJitter(1.4),
+      pitchRad: random.sampleJitter(0.8),
+      rollRad: random.sampleJitter(0.15),
     };
   }
   return {
     solids: [...solids, ...createProngs(random, color)],
     support: 'table',
-    yawRad: random.pick([-1, 1]) * random.uniform(0.3, 2.8),
-    pitchRad: random.uniform(0.15, 1.3),
-    rollRad: random.jitter(random.pick([0.2, 2])),
+    yawRad: random.pickItem([-1, 1]) * random.sampleUniform(0.3, 2.8),
+    pitchRad: random.sampleUniform(0.15, 1.3),
+    rollRad: random.sampleJitter(random.pickItem([0.2, 2])),
   };
 };

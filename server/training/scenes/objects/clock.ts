@@ -18,15 +18,15 @@ import {
 } from '../solid';
 
 const paintDial = (random: Random, radius: number): Paint => {
-  const [faceColor, inkColor] = random.chance(0.82)
+  const [faceColor, inkColor] = random.sampleBoolean(0.82)
     ? [pickWhite(random), BLACK]
     : [pickDark(random), pickWhite(random)];
   const hands = [0.25, 0.38].map(halfLength => ({
-    angleRad: random.uniform(0, 2 * Math.PI),
+    angleRad: random.sampleUniform(0, 2 * Math.PI),
     halfLength: halfLength * radius,
   }));
-  const handHalfWidth = random.uniform(0.018, 0.04);
-  const hasNumerals = random.chance(0.7);
+  const handHalfWidth = random.sampleUniform(0.018, 0.04);
+  const hasNumerals = random.sampleBoolean(0.7);
   return (x, y) => {
     const isHand = hands.some(({angleRad, halfLength}) =>
       isInRectangle(
@@ -48,10 +48,10 @@ const paintDial = (random: Random, radius: number): Paint => {
 
 export const createAnalogClock: ObjectFactory = random => {
   const color = pickAnyColor(random);
-  const dialRadius = random.uniform(0.74, 0.95);
-  const isAlarmClock = random.chance(0.3);
+  const dialRadius = random.sampleUniform(0.74, 0.95);
+  const isAlarmClock = random.sampleBoolean(0.3);
   const depth = isAlarmClock ? 0.6 : 0.18;
-  const cornerRadius = random.pick([1, 1, 1, 1, 0.2]);
+  const cornerRadius = random.pickItem([1, 1, 1, 1, 0.2]);
   const solids = [
     createSlab([1, 1, depth], color, {cornerRadius, edgeRadius: 0.07}),
     createDisc(dialRadius, 1, paintDial(random, dialRadius), {
@@ -85,18 +85,18 @@ const SEGMENTS = [
 const DIGIT_SEGMENT_MASKS = [63, 6, 91, 79, 102, 109, 125, 7, 127, 111];
 
 export const createDigitalClock: ObjectFactory = random => {
-  const halfHeight = random.uniform(0.36, 0.6);
-  const [panelColor, digitColor] = random.pick<[Color, Color]>([
+  const halfHeight = random.sampleUniform(0.36, 0.6);
+  const [panelColor, digitColor] = random.pickItem<[Color, Color]>([
     [BLACK, [1, 0.15, 0.1]],
     [BLACK, [0.3, 1, 0.4]],
     [BLACK, [0.4, 0.7, 1]],
     [BLACK, [1, 1, 1]],
     [[0.6, 0.66, 0.58], BLACK],
   ]);
-  const scale = random.uniform(0.65, 1.05);
+  const scale = random.sampleUniform(0.65, 1.05);
   const digits = [-0.56, -0.22, 0.22, 0.56].map((centerX, digitIndex) => ({
     centerX,
-    mask: random.pick(digitIndex === 0 ? [0, 6, 63] : DIGIT_SEGMENT_MASKS),
+    mask: random.pickItem(digitIndex === 0 ? [0, 6, 63] : DIGIT_SEGMENT_MASKS),
   }));
   const isLit = (x: number, y: number) =>
     isInRectangle(x, Math.abs(y) - 0.09, 0.025, 0.025) ||
@@ -112,10 +112,10 @@ export const createDigitalClock: ObjectFactory = random => {
           ),
       ),
     );
-  const depth = random.uniform(0.4, 1.1);
+  const depth = random.sampleUniform(0.4, 1.1);
   return standOnTable(random, [
     createSlab([1, halfHeight, depth], pickPlastic(random, 0.35), {
-      cornerRadius: random.uniform(0.08, 0.3),
+      cornerRadius: random.sampleUniform(0.08, 0.3),
       edgeRadius: 0.06,
     }),
     createSlab(

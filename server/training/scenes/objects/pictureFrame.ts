@@ -17,11 +17,11 @@ import {
 } from '../solid';
 
 export const createPictureFrame: ObjectFactory = (random, picture) => {
-  const shortSide = random.uniform(0.6, 1);
-  const [halfWidth, halfHeight] = random.chance(0.6)
+  const shortSide = random.sampleUniform(0.6, 1);
+  const [halfWidth, halfHeight] = random.sampleBoolean(0.6)
     ? [shortSide, 1]
     : [1, shortSide];
-  const frameColor = random.pick([
+  const frameColor = random.pickItem([
     pickDark(random),
     pickDark(random),
     pickWood(random),
@@ -30,17 +30,19 @@ export const createPictureFrame: ObjectFactory = (random, picture) => {
     pickAnyColor(random),
     BRASS,
   ]);
-  const frameWidth = random.logUniform(0.035, 0.24);
-  const matWidth = random.chance(0.6) ? random.uniform(0.08, 0.32) : 0;
-  const matColor = random.chance(0.85)
+  const frameWidth = random.sampleLogUniform(0.035, 0.24);
+  const matWidth = random.sampleBoolean(0.6)
+    ? random.sampleUniform(0.08, 0.32)
+    : 0;
+  const matColor = random.sampleBoolean(0.85)
     ? pickWhite(random)
     : pickAnyColor(random);
-  const depth = random.uniform(0.06, 0.16);
-  const grooveShade = random.uniform(0.6, 1);
+  const depth = random.sampleUniform(0.06, 0.16);
+  const grooveShade = random.sampleUniform(0.6, 1);
 
-  const paintPhoto = paintPicture(picture, random.uniform(0.8, 1.6));
+  const paintPhoto = paintPicture(picture, random.sampleUniform(0.8, 1.6));
   const inkColor = pickAnyColor(random);
-  const paintContent = random.pick<Paint>([
+  const paintContent = random.pickItem<Paint>([
     paintPhoto,
     paintPhoto,
     (x, y, z) =>
@@ -72,9 +74,12 @@ export const createPictureFrame: ObjectFactory = (random, picture) => {
       {z: depth * 0.65, isCutout: true, edgeRadius: 0},
     ),
   ];
-  if (random.chance(0.1)) {
+  if (random.sampleBoolean(0.1)) {
     const canvas = createSlab([halfWidth, halfHeight, depth], paintContent);
     return mountOnWall(random, [canvas]);
   }
-  return (random.chance(0.8) ? mountOnWall : standOnTable)(random, solids);
+  return (random.sampleBoolean(0.8) ? mountOnWall : standOnTable)(
+    random,
+    solids,
+  );
 };

@@ -12,16 +12,16 @@ import {
 } from '../solid';
 
 export const createVent: ObjectFactory = random => {
-  const color = random.chance(0.15) ? STEEL : pickPlastic(random, 0.85);
-  const gapColor = scaleColor(color, random.uniform(0.05, 0.55));
-  const isRound = random.chance(0.12);
-  const halfHeight = isRound ? 1 : random.uniform(0.28, 1);
-  const border = random.uniform(0.07, 0.2);
-  const period = random.uniform(0.06, 0.18);
-  const dutyCycle = random.uniform(0.35, 0.7);
-  const dividerPeriod = (2 - 2 * border) / random.pick([1, 1, 2, 3, 4]);
+  const color = random.sampleBoolean(0.15) ? STEEL : pickPlastic(random, 0.85);
+  const gapColor = scaleColor(color, random.sampleUniform(0.05, 0.55));
+  const isRound = random.sampleBoolean(0.12);
+  const halfHeight = isRound ? 1 : random.sampleUniform(0.28, 1);
+  const border = random.sampleUniform(0.07, 0.2);
+  const period = random.sampleUniform(0.06, 0.18);
+  const dutyCycle = random.sampleUniform(0.35, 0.7);
+  const dividerPeriod = (2 - 2 * border) / random.pickItem([1, 1, 2, 3, 4]);
   const isOpen = (value: number) => isOnStripe(value, period, dutyCycle);
-  const isGap = random.pick<(x: number, y: number) => boolean>([
+  const isGap = random.pickItem<(x: number, y: number) => boolean>([
     (x, y) => isOpen(y) && isOnStripe(x + 1 - border, dividerPeriod, 0.93),
     (_, y) => isOpen(y),
     x => isOpen(x),
@@ -39,9 +39,9 @@ export const createVent: ObjectFactory = random => {
       : isInRectangle(x, y, 1 - border, halfHeight - border);
     return isInside && isGap(x, y) ? gapColor : color;
   };
-  const mount = random.pick([mountOnWall, mountOnWall, mountOnCeiling]);
+  const mount = random.pickItem([mountOnWall, mountOnWall, mountOnCeiling]);
   return mount(random, [
-    createSlab([1, halfHeight, random.uniform(0.04, 0.12)], paint, {
+    createSlab([1, halfHeight, random.sampleUniform(0.04, 0.12)], paint, {
       cornerRadius: isRound ? 1 : 0.03,
       taper: 0.4,
     }),
@@ -116,26 +116,30 @@ const SQUARE_PLATE_INSERTS: InsertFactory[] = [
 ];
 
 const pickPlateLayout = (random: Random) =>
-  random.chance(0.62)
+  random.sampleBoolean(0.62)
     ? {inserts: NORTH_AMERICAN_INSERTS, pitch: 0.8, margin: 0.22}
-    : {inserts: [random.pick(SQUARE_PLATE_INSERTS)], pitch: 1.45, margin: 0.25};
+    : {
+        inserts: [random.pickItem(SQUARE_PLATE_INSERTS)],
+        pitch: 1.45,
+        margin: 0.25,
+      };
 
 /** Sockets and switch plates. */
 export const createSocket: ObjectFactory = random => {
-  const color = random.chance(0.08) ? STEEL : pickPlastic(random, 0.92);
-  const insertColor = random.chance(0.1)
+  const color = random.sampleBoolean(0.08) ? STEEL : pickPlastic(random, 0.92);
+  const insertColor = random.sampleBoolean(0.1)
     ? pickPlastic(random, 0.6)
-    : scaleColor(color, random.uniform(0.85, 1));
-  const holeColor = random.pick([BLACK, scaleColor(color, 0.35)]);
+    : scaleColor(color, random.sampleUniform(0.85, 1));
+  const holeColor = random.pickItem([BLACK, scaleColor(color, 0.35)]);
   const {inserts, pitch, margin} = pickPlateLayout(random);
-  const gangCount = random.pick([1, 1, 1, 1, 2, 2, 3]);
+  const gangCount = random.pickItem([1, 1, 1, 1, 2, 2, 3]);
   return mountOnWall(random, [
     createSlab([(gangCount * pitch) / 2 + margin, 1, PLATE_DEPTH], color, {
-      cornerRadius: random.uniform(0.04, 0.18),
+      cornerRadius: random.sampleUniform(0.04, 0.18),
       edgeRadius: 0.04,
     }),
     ...Array.from({length: gangCount}, (_, gangIndex) =>
-      random.pick(inserts)(
+      random.pickItem(inserts)(
         (gangIndex - (gangCount - 1) / 2) * pitch,
         insertColor,
         holeColor,
