@@ -3,6 +3,7 @@ import {
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {compareNewestFirst} from '../domain/scans/history';
 import type {Scan} from '../domain/scans/scan';
 import type {ScanSummary} from '../domain/scans/scanSummary';
@@ -77,9 +78,6 @@ export const selectOpenScan = (
 ): OpenScan | undefined =>
   scanId === null ? undefined : state.scans.openScans[scanId];
 
-const areItemsEqual = (a: unknown[], b: unknown[]) =>
-  a.length === b.length && a.every((item, index) => item === b[index]);
-
 // Returns the same array while only a draft changes, so that a running scan does not re-render History.
 const selectFinishedScans = createSelector(
   (state: RootState) => state.scans.openScans,
@@ -87,7 +85,7 @@ const selectFinishedScans = createSelector(
     Object.values(openScans)
       .filter(({saveStatus}) => saveStatus !== 'draft')
       .map(({scan}) => scan),
-  {memoizeOptions: {resultEqualityCheck: areItemsEqual}},
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
 );
 
 /** Every finished scan, newest first. */

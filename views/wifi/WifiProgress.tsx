@@ -1,3 +1,4 @@
+import {useMemo} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/controls/Button';
@@ -23,6 +24,10 @@ export const WifiProgress = ({
 }: WifiProgressProps) => {
   const {height} = useWindowDimensions();
   const percent = Math.floor(fraction * 100);
+  const {blocks} = useMemo(
+    () => describeWifiResult(scan, result),
+    [scan, result],
+  );
 
   const header = (
     <>
@@ -60,12 +65,7 @@ export const WifiProgress = ({
     </>
   );
 
-  return (
-    <BlockList
-      header={header}
-      blocks={describeWifiResult(scan, result).blocks}
-    />
-  );
+  return <BlockList header={header} blocks={blocks} />;
 };
 
 const styles = StyleSheet.create({

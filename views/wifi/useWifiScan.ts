@@ -1,5 +1,7 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
+import {shallowEqual} from 'react-redux';
 import {scanWifi} from '../../domain/scans/scanWifi';
+import type {NetworkDevice} from '../../domain/wifi/networkDevice';
 import {useServices} from '../../helpers/services';
 import {useScanSession} from '../../helpers/useScanSession';
 
@@ -46,12 +48,17 @@ export const useWifiScan = (roomCheckId: string | undefined) => {
     }
     const controller = new AbortController();
     activeController.current = controller;
+    let listedDevices: NetworkDevice[] = [];
     try {
       const {devices, ...outcome} = await scanWifi(services, {
         controller,
         onProgress: progress => {
           setProgressFraction(progress.fraction);
-          runningScan.updateResult({tool: 'wifi', devices: progress.devices});
+          // Most progress reports change only the percentage, which must not render the list.
+          if (!shallowEqual(progress.devices, listedDevices)) {
+            listedDevices = progress.devices;
+            runningScan.updateResult({tool: 'wifi', devices: listedDevices});
+          }
         },
       });
       await runningScan.finish({result: {tool: 'wifi', devices}, ...outcome});
