@@ -1,4 +1,4 @@
-import {DAY_MS} from '../domain/access/durations';
+import {DAY_MS} from '../domain/durations';
 import {createEventEmitter} from '../native/eventEmitter';
 import type {
   Billing,

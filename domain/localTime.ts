@@ -1,16 +1,14 @@
+import {MINUTE_MS} from './durations';
+
 export interface ZonedTime {
   /** ISO time in UTC. */
   startedAt: string;
   utcOffsetMinutes: number;
 }
 
-const MS_PER_MINUTE = 60_000;
-
 /** The wall-clock reading at an offset, whatever time zone the phone is in now. */
 export const getLocalTime = (timeMs: number, utcOffsetMinutes: number) => {
-  const isoTime = new Date(
-    timeMs + utcOffsetMinutes * MS_PER_MINUTE,
-  ).toISOString();
+  const isoTime = new Date(timeMs + utcOffsetMinutes * MINUTE_MS).toISOString();
   return {
     /** YYYY-MM-DD */
     date: isoTime.slice(0, 10),

@@ -1,4 +1,4 @@
-import {HOUR_MS, MINUTE_MS} from '../domain/access/durations';
+import {HOUR_MS, MINUTE_MS} from '../domain/durations';
 import {createPhone, launchStore} from '../test/accessStore';
 import {readAiAvailableTimeMs, recordAiAnalysis} from './aiQuota';
 import {watchAdForPass} from './passThunks';

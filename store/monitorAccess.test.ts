@@ -1,4 +1,4 @@
-import {DAY_MS, HOUR_MS} from '../domain/access/durations';
+import {DAY_MS, HOUR_MS} from '../domain/durations';
 import {advanceTimers, createPhone, launchStore} from '../test/accessStore';
 
 let phone;

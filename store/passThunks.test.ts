@@ -1,4 +1,4 @@
-import {HOUR_MS} from '../domain/access/durations';
+import {HOUR_MS} from '../domain/durations';
 import {advanceTimers, createPhone, launchStore} from '../test/accessStore';
 import {watchAdForPass} from './passThunks';
 

@@ -4,7 +4,7 @@ import {
   TRIAL_DURATION_MS,
   type Entitlement,
 } from '../../domain/access/accessState';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../domain/access/durations';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../domain/durations';
 import {formatCount} from '../../helpers/format';
 import {messages} from './messages';
 

@@ -10,7 +10,7 @@ import type {
 import {scanNetwork} from '../../domain/wifi/scanNetwork';
 import {FakeLan, type FakeHost} from '../fakes/lan/FakeLan';
 import {sampleConnection} from '../fakes/lan/sampleLans';
-import {VirtualClock} from './VirtualClock';
+import {VirtualClock} from '../fakes/VirtualClock';
 
 type SimulatedLan = FakeLan & {clock: VirtualClock};
 

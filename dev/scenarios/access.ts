@@ -1,5 +1,5 @@
 import {TRIAL_DURATION_MS} from '../../domain/access/accessState';
-import {DAY_MS} from '../../domain/access/durations';
+import {DAY_MS} from '../../domain/durations';
 import {PASS_DURATION_MS} from '../../domain/access/pass';
 import {createPromotionAds} from '../../native/promotionAds';
 import {watchAdForPass} from '../../store/passThunks';

@@ -1,12 +1,12 @@
+import {MINUTE_MS} from '../../domain/durations';
 import type {FakeServices} from '../fakes/createFakeServices';
 import {sampleRouter, seedScan} from '../fakes/sampleScans';
 import type {Scenario} from './scenario';
 
-const MS_PER_MINUTE = 60_000;
 const MINUTES_PER_DAY = 1440;
 
 const getPastTime = ({clock}: FakeServices, ageMinutes: number) =>
-  new Date(clock.getTimeMs() - ageMinutes * MS_PER_MINUTE).toISOString();
+  new Date(clock.getTimeMs() - ageMinutes * MINUTE_MS).toISOString();
 
 const seedJourney = async (services: FakeServices) => {
   const createTime = (ageMinutes: number) => ({

@@ -1,5 +1,5 @@
 import {boolean, object, string, type InferType} from 'yup';
-import {HOUR_MS} from './durations';
+import {HOUR_MS} from '../durations';
 
 export const TRIAL_DURATION_MS = 72 * HOUR_MS;
 

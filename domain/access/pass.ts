@@ -1,6 +1,6 @@
 import type {Clock} from '../../services/Clock';
 import {getLocalTime} from '../localTime';
-import {DAY_MS, HOUR_MS, MINUTE_MS} from './durations';
+import {DAY_MS, HOUR_MS, MINUTE_MS} from '../durations';
 
 export const PASS_DURATION_MS = HOUR_MS;
 

@@ -1,6 +1,6 @@
 import type {SubscriptionStatus} from '../../services/Billing';
 import {getRemainingMs} from './accessState';
-import {DAY_MS} from './durations';
+import {DAY_MS} from '../durations';
 
 const UNKNOWN_EXPIRY_ALLOWANCE_MS = 30 * DAY_MS;
 const GRACE_PERIOD_ALLOWANCE_MS = DAY_MS;

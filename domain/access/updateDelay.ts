@@ -1,5 +1,5 @@
 import {getRemainingMs, type Entitlement} from './accessState';
-import {MINUTE_MS} from './durations';
+import {MINUTE_MS} from '../durations';
 
 /**
  * The delay until the next expiry or the next whole minute, whichever is first.

@@ -1,5 +1,5 @@
 import type {Advertisement} from '../../services/Bluetooth';
-import {sanitizeText} from '../wifi/sanitizeText';
+import {sanitizeText} from '../sanitizeText';
 
 // Signatures read only the leading bytes; the rest holds counters and measurements.
 const PAYLOAD_PREFIX_LENGTH = 20;

@@ -1,5 +1,5 @@
 import {array, number, object, string, type InferType} from 'yup';
-import {sanitizeText} from '../wifi/sanitizeText';
+import {sanitizeText} from '../sanitizeText';
 import type {AiBox} from './annotations';
 import {clamp, intersectRects} from './photoGeometry';
 

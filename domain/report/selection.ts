@@ -1,3 +1,4 @@
+import {HOUR_MS} from '../durations';
 import type {ScanSummary} from '../scans/scanSummary';
 
 // Every page is an image, and the whole file is held in memory until it is shared.
@@ -5,7 +6,7 @@ export const MAX_SCAN_COUNT = 20;
 export const MAX_PAGE_COUNT = 40;
 
 /** Scans this close to the newest one were probably made in the same room. */
-const SAME_ROOM_WINDOW_MS = 3 * 60 * 60 * 1000;
+const SAME_ROOM_WINDOW_MS = 3 * HOUR_MS;
 
 /** The identifiers of at most `MAX_SCAN_COUNT` of `scans`. Flagged scans are the last to be left out. */
 export const limitSelection = (scans: ScanSummary[]): string[] =>

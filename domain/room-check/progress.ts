@@ -1,3 +1,4 @@
+import {HOUR_MS} from '../durations';
 import type {ScanSummary} from '../scans/scanSummary';
 import {getVerdict, type Verdict} from '../scans/verdict';
 import type {RoomCheck, StepAnswer} from './roomCheck';
@@ -114,7 +115,7 @@ export const findDecisiveScan = ({status, scans}: Step) =>
     .sort((a, b) => b.flagCount - a.flagCount)[0];
 
 /** After this long the traveller is probably in another room. */
-const RESUME_WINDOW_MS = 12 * 60 * 60 * 1000;
+const RESUME_WINDOW_MS = 12 * HOUR_MS;
 
 export const isResumable = (
   {startedAt}: RoomCheck,

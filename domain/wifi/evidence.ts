@@ -1,4 +1,4 @@
-import {sanitizeText} from './sanitizeText';
+import {sanitizeText} from '../sanitizeText';
 
 export type EvidenceField =
   | 'hostname'

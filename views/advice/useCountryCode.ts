@@ -1,11 +1,12 @@
 import {useEffect, useState} from 'react';
+import {HOUR_MS} from '../../domain/durations';
 import {useServices} from '../../helpers/services';
 import {getCurrentPlace} from '../../store/locate';
 import {selectScanSummaries} from '../../store/scans';
 import {useAppDispatch, useAppSelector} from '../../store/store';
 
 /** An older scan may be from the previous country of a journey. */
-const MAX_SCAN_AGE_MS = 3 * 60 * 60 * 1000;
+const MAX_SCAN_AGE_MS = 3 * HOUR_MS;
 
 /** The user's choice, else a new fix, else a recent scan's country. The choice is not stored, since it would go stale. */
 export const useCountryCode = () => {

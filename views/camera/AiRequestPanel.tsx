@@ -1,4 +1,5 @@
 import {useState} from 'react';
+import {MINUTE_MS} from '../../domain/durations';
 import {Dialog} from '../../components/Dialog';
 import {getLocalTime} from '../../domain/localTime';
 import {useServices} from '../../helpers/services';
@@ -19,8 +20,6 @@ interface AiRequestPanelProps {
   onResumePreview(): void;
 }
 
-const MS_PER_MINUTE = 60_000;
-
 const getHint = (state: AiState, isOnline: boolean, clock: Clock): Hint => {
   switch (state.step) {
     case 'analyzing':
@@ -29,8 +28,7 @@ const getHint = (state: AiState, isOnline: boolean, clock: Clock): Hint => {
       return messages.ai.errors[state.error];
     case 'limited': {
       // Rounded up, so that an analysis is allowed at the time shown.
-      const timeMs =
-        Math.ceil(state.availableTimeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+      const timeMs = Math.ceil(state.availableTimeMs / MINUTE_MS) * MINUTE_MS;
       const {time} = getLocalTime(timeMs, clock.getUtcOffsetMinutes(timeMs));
       return messages.ai.describeLimit(time);
     }

@@ -20,16 +20,33 @@ export class VirtualClock implements Clock {
     return () => timers.delete(onTimeout);
   }
 
-  /** Runs the timers of the next `durationMs`, or by default until none is left. */
+  /** Runs the timers of the next `durationMs`, for code that awaits nothing. */
+  advanceTime(durationMs: number) {
+    const endMs = this.nowMs + durationMs;
+    while (this.hasTimerDueBy(endMs)) {
+      this.runNextTimers();
+    }
+    this.nowMs = endMs;
+  }
+
+  /** Lets promises settle between timers. By default it runs until no timer is left. */
   async runTimers(durationMs = Infinity) {
     const endMs = this.nowMs + durationMs;
     await setImmediate();
-    while (this.timersByDueMs.size > 0 && this.getNextDueMs() <= endMs) {
-      this.nowMs = this.getNextDueMs();
-      this.timersByDueMs.get(this.nowMs)?.forEach(onTimeout => onTimeout());
-      this.timersByDueMs.delete(this.nowMs);
+    while (this.hasTimerDueBy(endMs)) {
+      this.runNextTimers();
       await setImmediate();
     }
+  }
+
+  private hasTimerDueBy(endMs: number): boolean {
+    return this.timersByDueMs.size > 0 && this.getNextDueMs() <= endMs;
+  }
+
+  private runNextTimers() {
+    this.nowMs = this.getNextDueMs();
+    this.timersByDueMs.get(this.nowMs)?.forEach(onTimeout => onTimeout());
+    this.timersByDueMs.delete(this.nowMs);
   }
 
   private getNextDueMs(): number {
