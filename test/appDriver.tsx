@@ -86,6 +86,9 @@ export const launchApp = async (
 export const getScreen = () =>
   within(screen.getByTestId(VISIBLE_SCREEN_TEST_ID));
 
+export const expectText = text =>
+  expect(getScreen().getByText(text)).toBeOnTheScreen();
+
 export const press = async (role, name) => {
   fireEvent.press(getScreen().getByRole(role, {name}));
   await advanceTime(50);
@@ -119,4 +122,18 @@ export const loadImages = async () => {
     .UNSAFE_queryAllByType(Image)
     .forEach(image => fireEvent(image, 'loadEnd'));
   await advanceTime(500);
+};
+
+export const expectNoText = text =>
+  expect(getScreen().queryByText(text)).toBeNull();
+
+export const getButton = name => getScreen().getByRole('button', {name});
+
+export const skipTime = durationMs =>
+  changePhone(() => jest.advanceTimersByTime(durationMs));
+
+export const finishOnboarding = async () => {
+  await pressButton('Next');
+  await pressButton('Next');
+  await pressButton('Start');
 };

@@ -46,9 +46,6 @@ export const readSavedScans = async phone => {
   return Promise.all(ids.map(id => repository.loadScan(id)));
 };
 
-export const expectText = text =>
-  expect(getScreen().getByText(text)).toBeOnTheScreen();
-
 /** `x` and `y` are points from the picture's top left corner. */
 export const tapPicture = async (x, y) => {
   const picture = getScreen().getByRole('button', {name: 'Camera picture'});

@@ -7,11 +7,11 @@ import {
   advanceTime,
   changePhone,
   createTrialPhone,
+  expectText,
   getScreen,
   pressButton,
 } from '../appDriver';
 import {
-  expectText,
   openCamera,
   readSavedScans,
   startAnalysis,
